@@ -1,0 +1,2 @@
+/** Removes the listener, timer or subscription whose registration returned it. */
+export type Unsubscribe = () => void;
