@@ -1,0 +1,18 @@
+import type { DeviceProfile } from '../../src/platform/DeviceProfile';
+
+export const DEVICE_PROFILES: Record<'ios' | 'android', DeviceProfile> = {
+  ios: {
+    appVersion: '1.0.0',
+    mapProvider: 'Apple',
+    requiresForegroundService: false,
+    hasExactAlarmSetting: false,
+    requiresMotionPermission: true,
+  },
+  android: {
+    appVersion: '1.0.0',
+    mapProvider: 'Google',
+    requiresForegroundService: true,
+    hasExactAlarmSetting: true,
+    requiresMotionPermission: false,
+  },
+};
