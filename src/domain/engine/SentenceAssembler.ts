@@ -16,8 +16,9 @@ export class SentenceAssembler {
       const asteriskIndex = text.indexOf('*');
       const sentenceLength = asteriskIndex + CHECKSUM_SUFFIX_LENGTH;
       if (asteriskIndex !== -1 && sentenceLength <= text.length) {
-        if (sentenceLength <= MAXIMUM_SENTENCE_LENGTH)
+        if (sentenceLength <= MAXIMUM_SENTENCE_LENGTH) {
           sentences.push(text.slice(0, sentenceLength));
+        }
       } else if (index === candidates.length - 1 && text.length < MAXIMUM_SENTENCE_LENGTH) {
         this.pendingText = text;
       }

@@ -3,7 +3,7 @@ import { readRawInteger, readSignedField, readUnsignedField } from './hexPayload
 
 const SENTENCE_PREFIX = '$PCDIN,';
 /** Captures the PGN and the payload; the timestamp and source between them are not used. */
-const FIELD_PATTERN = /^\$PCDIN,([^,*]*)(?:,[^,*]*,[^,*]*,((?:[0-9a-f]{2})+)\*)?/i;
+const FIELD_PATTERN = /^\$PCDIN,([0-9a-f]+)(?=[,*])(?:,[^,*]*,[^,*]*,((?:[0-9a-f]{2})+)\*)?/i;
 const CHECKSUM_PATTERN = /^[0-9a-f]{2}$/i;
 const UNKNOWN_STATUS_WORD = 0xffff;
 const ZERO_CELSIUS_CENTIKELVIN = 27_315;
