@@ -72,6 +72,11 @@ export function acceptFix(rawFix: RawFix, previousFix: Fix | null, nowMs: number
   };
 }
 
+/** The fix's time for timeouts. A GPS timestamp can run ahead of the phone's clock. */
+export function getFixTimeMs(fix: Fix, receivedAtMs: number): number {
+  return Math.min(fix.timestampMs, receivedAtMs);
+}
+
 export function isFixTimeCurrent(fixTimeMs: number, nowMs: number): boolean {
   return getElapsedMs(fixTimeMs, nowMs) < FIX_TIMEOUT_MS;
 }
