@@ -1,0 +1,95 @@
+import { selectAlarmLoop } from '../../domain/alarm/selectAlarmLoop';
+import { type AudibleLoop, type AudioLoop, getPlayerVolume } from '../../domain/alarm/sounds';
+import { getElapsedMs } from '../../domain/time/elapsedTime';
+import { setChangedState } from '../../store/setChangedState';
+import type { ServiceContext } from '../runtime/ServiceContext';
+
+const TEST_DURATION_MS = 4000;
+
+/** Keeps the player and the vibrator in the state that the stores call for. */
+export class AlarmService {
+  private requestedPlayback: { loop: AudioLoop; volume: number } | null = null;
+  private isVibrating = false;
+  private testStartedAtMs: number | null = null;
+
+  constructor(private readonly context: ServiceContext) {
+    const { stores, ticker } = context;
+    // Store subscribers run synchronously, so the sound starts before any write is queued.
+    stores.faults.subscribe(() => this.syncAlarm());
+    stores.anchorWatch.subscribe(() => this.syncAlarm());
+    stores.settings.subscribe(() => this.syncAlarm());
+    ticker.addTickListener((nowMs) => {
+      const isTestOver =
+        this.testStartedAtMs !== null &&
+        getElapsedMs(this.testStartedAtMs, nowMs) >= TEST_DURATION_MS;
+      if (isTestOver) this.testStartedAtMs = null;
+      this.syncAlarm();
+    });
+  }
+
+  startTestAlarm(): void {
+    this.testStartedAtMs = this.context.clock.getTimeMs();
+    this.syncAlarm();
+  }
+
+  /** Never stops a real alarm. */
+  stopTestAlarm(): void {
+    this.testStartedAtMs = null;
+    this.syncAlarm();
+  }
+
+  private selectAudibleLoop(): AudibleLoop | null {
+    const { anchorWatch, faults, settings } = this.context.stores;
+    const { alarmSound } = settings.getState();
+    const testLoop = this.testStartedAtMs === null ? null : alarmSound;
+    const { currentFaults } = faults.getState();
+    return selectAlarmLoop(currentFaults, anchorWatch.getState(), alarmSound) ?? testLoop;
+  }
+
+  /** While an alarm could start, the silent loop supplies ticks and an active audio session. */
+  private selectIdleLoop(): 'silence' | null {
+    const { anchorWatch, module } = this.context.stores;
+    const isWatching =
+      anchorWatch.getState().armed !== null || module.getState().monitoringStatus === 'connected';
+    return isWatching ? 'silence' : null;
+  }
+
+  private syncAlarm(): void {
+    const audibleLoop = this.selectAudibleLoop();
+    const isPlaybackAccepted = this.syncPlayback(audibleLoop ?? this.selectIdleLoop());
+    this.syncVibration(audibleLoop !== null);
+    setChangedState(this.context.stores.alarm, {
+      isTestPlaying: this.testStartedAtMs !== null,
+      hasPlaybackFailed: audibleLoop !== null && !isPlaybackAccepted,
+    });
+  }
+
+  /** Returns false if the OS refused; the next tick then tries again. */
+  private syncPlayback(loop: AudioLoop | null): boolean {
+    const { alarmPlayer, stores } = this.context;
+    const volume = getPlayerVolume(stores.settings.getState().alarmVolume);
+    const requested = this.requestedPlayback;
+    try {
+      if (loop === null) {
+        if (requested !== null) alarmPlayer.stopLoop();
+      } else if (
+        loop !== requested?.loop ||
+        volume !== requested.volume ||
+        !alarmPlayer.isPlaying()
+      ) {
+        alarmPlayer.playLoop(loop, volume);
+      }
+    } catch {
+      return false;
+    }
+    this.requestedPlayback = loop === null ? null : { loop, volume };
+    return true;
+  }
+
+  private syncVibration(shouldVibrate: boolean): void {
+    if (shouldVibrate === this.isVibrating) return;
+    this.isVibrating = shouldVibrate;
+    if (shouldVibrate) this.context.vibrator.startVibration();
+    else this.context.vibrator.stopVibration();
+  }
+}

@@ -1,0 +1,46 @@
+import type { BluetoothState, DiscoveredModule } from '../platform/ModuleLink';
+
+export interface ModuleState {
+  /** `connecting` is the first attempt; `lost` lasts through the retries. */
+  monitoringStatus: 'idle' | 'connecting' | 'connected' | 'lost';
+  moduleName: string | null;
+  rssiDbm: number | null;
+  /** The BLE link opened, but no valid engine frame came over it. */
+  isLinkSilent: boolean;
+  frameCount: number;
+  rejectedFrameCount: number;
+}
+
+export interface ScanState {
+  bluetoothState: BluetoothState;
+  scanStatus: 'idle' | 'scanning' | 'finished' | 'failed';
+  /** In order of discovery, so that rows do not move under the user's finger. */
+  discoveredModules: DiscoveredModule[];
+}
+
+export type ModuleConnectionState = 'disconnected' | 'scanning' | 'connected' | 'lost';
+
+export const INITIAL_MODULE_STATE: ModuleState = {
+  monitoringStatus: 'idle',
+  moduleName: null,
+  rssiDbm: null,
+  isLinkSilent: false,
+  frameCount: 0,
+  rejectedFrameCount: 0,
+};
+
+export const INITIAL_SCAN_STATE: ScanState = {
+  bluetoothState: 'unknown',
+  scanStatus: 'idle',
+  discoveredModules: [],
+};
+
+/** `scanning` covers both a scan and the first connection attempt. */
+export function getModuleConnectionState(
+  monitoringStatus: ModuleState['monitoringStatus'],
+  scanStatus: ScanState['scanStatus'],
+): ModuleConnectionState {
+  if (monitoringStatus === 'connecting') return 'scanning';
+  if (monitoringStatus !== 'idle') return monitoringStatus;
+  return scanStatus === 'scanning' ? 'scanning' : 'disconnected';
+}
