@@ -36,6 +36,15 @@ export class FakeModuleLink implements ModuleLink {
     return this.openRequest !== null;
   }
 
+  get isBluetoothOn(): boolean {
+    return this.bluetoothState === 'on';
+  }
+
+  /** The module that the app is subscribed to. */
+  get connectedModuleId(): string | null {
+    return this.openRequest?.moduleId ?? null;
+  }
+
   watchBluetoothState(listener: (state: BluetoothState) => void): Unsubscribe {
     listener(this.bluetoothState);
     return this.stateListeners.addListener(listener);
