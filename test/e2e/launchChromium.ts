@@ -14,8 +14,8 @@ const LAUNCH_FLAGS = [
 ];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  const candidates = CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidates = configuredPath ? [configuredPath] : EXECUTABLE_NAMES;
   const executablePath = candidates
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);

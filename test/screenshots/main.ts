@@ -1,0 +1,95 @@
+import { readdirSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import pLimit from 'p-limit';
+import type { Browser, Page } from 'playwright-core';
+
+import { launchChromium } from '../e2e/launchChromium';
+import { openApp } from '../e2e/openApp';
+import { startPreviewServer } from '../e2e/previewServer';
+import { parseArguments, type Variant } from './parseArguments';
+import type { ScreenState } from './ScreenState';
+
+const STATES_DIRECTORY = path.join(__dirname, 'states');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+/** The page counts as still after this long without a change to its elements. */
+const QUIET_PERIOD_MS = 300;
+/** A spinner never stops. */
+const STILLNESS_TIMEOUT_MS = 3000;
+
+async function loadStates(nameFilters: string[]): Promise<ScreenState[]> {
+  const stateModules: { default: ScreenState[] }[] = await Promise.all(
+    readdirSync(STATES_DIRECTORY).map((fileName) => import(`./states/${fileName}`)),
+  );
+  const states = stateModules
+    .flatMap((stateModule) => stateModule.default)
+    .filter(
+      ({ name }) => nameFilters.length === 0 || nameFilters.some((text) => name.includes(text)),
+    );
+  if (states.length === 0) throw new Error(`No state matches: nameFilters=${nameFilters.join()}`);
+  return states;
+}
+
+/** Waits for fonts, and for JavaScript-driven animations such as the needle and sheets. */
+async function waitUntilStill(page: Page): Promise<void> {
+  await page.evaluate(
+    async ([quietPeriodMs, timeoutMs]) => {
+      await document.fonts.ready;
+      await new Promise((resolve) => {
+        setTimeout(resolve, timeoutMs);
+        let timerId = setTimeout(resolve, quietPeriodMs);
+        new MutationObserver(() => {
+          clearTimeout(timerId);
+          timerId = setTimeout(resolve, quietPeriodMs);
+        }).observe(document, { subtree: true, childList: true, attributes: true });
+      });
+    },
+    [QUIET_PERIOD_MS, STILLNESS_TIMEOUT_MS],
+  );
+}
+
+async function captureState(
+  browser: Browser,
+  origin: string,
+  { name, prepare, ...stateOptions }: ScreenState,
+  { fileSuffix, ...variantOptions }: Variant,
+): Promise<void> {
+  const app = await openApp(browser, origin, {
+    ...stateOptions,
+    ...variantOptions,
+    deviceScaleFactor: 2,
+  });
+  try {
+    await prepare?.(app);
+    await waitUntilStill(app.page);
+    const filePath = path.join(OUTPUT_DIRECTORY, `${name}${fileSuffix}.png`);
+    await app.page.screenshot({ path: filePath, animations: 'disabled' });
+    console.log(path.relative(process.cwd(), filePath));
+  } finally {
+    await app.closeApp();
+  }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const { nameFilters, variants } = parseArguments();
+  const states = await loadStates(nameFilters);
+  const browser = await launchChromium();
+  try {
+    const { origin, stopServer } = await startPreviewServer();
+    const runLimited = pLimit(os.availableParallelism());
+    const captures = states.flatMap((state) =>
+      variants.map((variant) =>
+        runLimited(captureState, browser, origin, state, variant).catch((error: unknown) => {
+          console.error(`Failed: ${state.name}${variant.fileSuffix}\n${String(error)}`);
+          process.exitCode = 1;
+        }),
+      ),
+    );
+    await Promise.all(captures);
+    await stopServer();
+  } finally {
+    await browser.close();
+  }
+}
+
+void captureScreenshots();
