@@ -40,10 +40,10 @@ function listTileIndices(cornersM: number[], tileSizeM: number): number[] {
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) => firstIndex + offset);
 }
 
-/** The tiles that cover the map, at the nearest power-of-two scale. Each is painted once. */
+/** The tiles that cover the map, at the next finer power-of-two scale. Each is painted once. */
 export function ImageryLayer(props: { viewport: Viewport; size: MapSize }): ReactElement {
   const { viewport, size } = props;
-  const metersPerPixel = 2 ** Math.round(Math.log2(viewport.metersPerPixel));
+  const metersPerPixel = 2 ** Math.floor(Math.log2(viewport.metersPerPixel));
   const tileSizeM = TILE_SIZE_PX * metersPerPixel;
   const corners = [0, size.width].flatMap((x) =>
     [0, size.height].map((y) => unprojectPoint(viewport, { x, y })),
