@@ -1,6 +1,6 @@
 import { type DialColors, drawDial } from './drawDial';
 
-export interface Image {
+interface Image {
   fileName: string;
   sizePx: number;
   svg: string;

@@ -1,0 +1,42 @@
+import { impactAsync } from 'expo-haptics';
+import { Vibration } from 'react-native';
+
+import { createNativeVibrator } from './createNativeVibrator';
+
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Medium: 'medium' },
+  impactAsync: jest.fn(async () => undefined),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+it('repeats the alarm pattern', () => {
+  createNativeVibrator().startVibration();
+
+  expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+});
+
+it('cancels the pattern on stopVibration', () => {
+  createNativeVibrator().stopVibration();
+
+  expect(Vibration.cancel).toHaveBeenCalledTimes(1);
+});
+
+it('skips the haptic while the alarm pattern runs', () => {
+  const vibrator = createNativeVibrator();
+  vibrator.startVibration();
+
+  vibrator.playHaptic();
+
+  expect(impactAsync).not.toHaveBeenCalled();
+});
+
+it('plays the haptic once the alarm pattern has stopped', () => {
+  const vibrator = createNativeVibrator();
+  vibrator.startVibration();
+  vibrator.stopVibration();
+
+  vibrator.playHaptic();
+
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
