@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { IconBadge } from './IconBadge';
+import type { Message } from './Message';
+import { Panel } from './Panel';
+import { TextButton } from './TextButton';
+
+/** A message within a screen. */
+export function Notice({ icon, title, body, tone = 'warning', action }: Message): ReactElement {
+  return (
+    <Panel style={styles.notice}>
+      <IconBadge icon={icon} tone={tone} size={40} />
+      <View style={styles.text}>
+        <AppText variant="heading">{title}</AppText>
+        <AppText tone="secondary">{body}</AppText>
+        {action && <TextButton {...action} style={styles.action} />}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1, gap: 2 },
+  // The touch target's spare height overlaps the card's padding.
+  action: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md + 2 },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MISSING_VALUE_TEXT } from '../domain/units/formatValue';
+import type { Tone } from '../theme/palettes';
+import { FONT_FAMILY, getValueStyle } from '../theme/typography';
+import { AppText } from './AppText';
+
+interface ValueTextProps {
+  valueText: string;
+  unitSymbol?: string;
+  fontSize: number;
+  tone?: Tone;
+}
+
+/** An instrument's number with its unit. Its container sets its size, so it ignores text scaling. */
+export function ValueText({
+  valueText,
+  unitSymbol,
+  fontSize,
+  tone = 'primary',
+}: ValueTextProps): ReactElement {
+  const isMissing = valueText === MISSING_VALUE_TEXT;
+  const unitFontSize = Math.max(12, Math.round(Math.min(22, fontSize * 0.44)));
+  return (
+    <View style={styles.row}>
+      <AppText
+        allowFontScaling={false}
+        tone={isMissing ? 'secondary' : tone}
+        style={[getValueStyle(fontSize), isMissing && styles.missingValue]}
+      >
+        {valueText}
+      </AppText>
+      {unitSymbol !== undefined && (
+        <AppText
+          allowFontScaling={false}
+          variant="control"
+          tone="secondary"
+          style={{ fontSize: unitFontSize, lineHeight: Math.round(unitFontSize * 1.25) }}
+        >
+          {unitSymbol}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
+  missingValue: { fontFamily: FONT_FAMILY.regular },
+});

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { usePalette } from '../../hooks/usePalette';
+import type { MapViewProps } from '../../platform/MapView';
+import { RADIUS, SPACING } from '../../theme/metrics';
+
+const SIDE_PANEL_WIDTH = 360;
+
+interface MapWithPanelProps {
+  /** `padding` covers the panel's rounded edge and the safe area beside the map. */
+  renderMap: (padding: MapViewProps['padding']) => ReactNode;
+  /** Stays in view under the scrolling `children`. */
+  footer?: ReactNode;
+}
+
+/** A map with a panel of controls below it, or beside it in landscape. */
+export function MapWithPanel({
+  renderMap,
+  footer,
+  children,
+}: PropsWithChildren<MapWithPanelProps>): ReactElement {
+  const { borderColor, panelColor } = usePalette();
+  const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const padding = isLandscape
+    ? { top: 0, right: RADIUS.sheet, bottom: insets.bottom, left: insets.left }
+    : { top: 0, right: 0, bottom: RADIUS.sheet, left: 0 };
+  const sidePanelStyle = { width: SIDE_PANEL_WIDTH + insets.right, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.row]}>
+      <View style={styles.fill}>{renderMap(padding)}</View>
+      <View
+        style={[
+          isLandscape ? [styles.sidePanel, sidePanelStyle] : styles.bottomPanel,
+          { backgroundColor: panelColor, borderColor, paddingBottom: insets.bottom },
+        ]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  bottomPanel: {
+    maxHeight: '72%',
+    marginTop: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+  },
+  sidePanel: {
+    marginLeft: -RADIUS.sheet,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderLeftWidth: 1,
+  },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

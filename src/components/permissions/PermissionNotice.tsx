@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import type { PermissionProblem } from '../../store/permissionState';
+import type { Message } from '../Message';
+import { Notice } from '../Notice';
+import { usePermissionMessage } from './usePermissionMessage';
+
+/** `title` and `body` replace the general explanation with what the problem means on this screen. */
+interface PermissionNoticeProps extends Partial<Pick<Message, 'title' | 'body' | 'tone'>> {
+  problem: PermissionProblem;
+}
+
+export function PermissionNotice({ problem, ...overrides }: PermissionNoticeProps): ReactElement {
+  return <Notice {...usePermissionMessage(problem)} {...overrides} />;
+}

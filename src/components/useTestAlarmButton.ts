@@ -1,0 +1,14 @@
+import { useServices } from '../hooks/useServices';
+import { useStoreValue } from '../hooks/useStoreValue';
+import type { ButtonProps } from './Button';
+
+export const MEDIA_VOLUME_REMINDER =
+  'Alarms follow the phone’s media volume, so keep it turned up.';
+
+export function useTestAlarmButton(): ButtonProps {
+  const { alarm } = useServices();
+  const isTestPlaying = useStoreValue('alarm', (state) => state.isTestPlaying);
+  return isTestPlaying
+    ? { label: 'Stop test', icon: 'stop', onPress: () => alarm.stopTestAlarm() }
+    : { label: 'Test alarm', icon: 'volume-high', onPress: () => alarm.startTestAlarm() };
+}
