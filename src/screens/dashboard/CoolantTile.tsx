@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { describeReading } from '../../components/Statistic';
+import { ValueText } from '../../components/ValueText';
+import { getCoolantStatus } from '../../domain/engine/coolant';
+import { TEMPERATURE_UNITS } from '../../domain/units/displayUnits';
+import { formatValueWithUnit } from '../../domain/units/formatValue';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
+import { SPACING } from '../../theme/metrics';
+import { CoolantTrend } from './CoolantTrend';
+import { TileFrame } from './TileFrame';
+import { useEngineReading, useHasOpenFault } from './useEngineReading';
+
+const APPEARANCE_BY_STATUS = {
+  normal: { icon: 'coolant-temperature', tone: undefined, notePrefix: 'Alarm at' },
+  hot: { icon: 'thermometer-alert', tone: 'warning', notePrefix: 'Running hot · limit' },
+  overheating: { icon: 'alert-octagon', tone: 'critical', notePrefix: 'Overheating · limit' },
+} as const;
+
+export function CoolantTile(): ReactElement {
+  const coolantWarnC = useSetting('coolantWarnC');
+  const unit = TEMPERATURE_UNITS[useSetting('tempUnit')];
+  const { valueText, caption } = useEngineReading('coolantC', unit);
+  const hasOpenFault = useHasOpenFault('COOLANT-HIGH');
+  const status = useStoreValue('engine', ({ sample }) =>
+    getCoolantStatus(sample.coolantC, coolantWarnC, hasOpenFault),
+  );
+  const { icon, tone, notePrefix } = APPEARANCE_BY_STATUS[status];
+  const note = `${notePrefix} ${formatValueWithUnit(coolantWarnC, unit)}`;
+  const isLandscape = useIsLandscape();
+
+  return (
+    <TileFrame
+      icon={icon}
+      label="Coolant"
+      note={note}
+      tone={tone}
+      spokenText={describeReading('Coolant', valueText, unit, caption ?? note)}
+    >
+      <View style={[styles.body, !isLandscape && styles.spaciousBody]}>
+        <View style={styles.trend}>
+          {caption === null ? (
+            <CoolantTrend tone={tone ?? 'accent'} />
+          ) : (
+            <AppText variant="caption" tone="secondary" style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.value}>
+          <ValueText
+            valueText={valueText}
+            unitSymbol={unit.symbol}
+            fontSize={isLandscape ? 48 : 58}
+            tone={tone}
+          />
+        </View>
+      </View>
+    </TileFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexDirection: 'row', gap: SPACING.sm },
+  spaciousBody: { marginTop: SPACING.sm - 2 },
+  trend: { flex: 1, justifyContent: 'flex-end' },
+  caption: { marginBottom: SPACING.xs },
+  // Three digits wide, so that the trend keeps its width when the value passes 99.
+  value: { minWidth: 138, alignItems: 'flex-end' },
+});

@@ -1,0 +1,80 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { usePanelStyle } from '../../components/Panel';
+import { Touchable } from '../../components/Touchable';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { SPACING } from '../../theme/metrics';
+import type { Tone } from '../../theme/palettes';
+
+export interface TileFrameProps {
+  icon: IconName;
+  label: string;
+  /** The whole tile as one sentence, for screen readers. */
+  spokenText: string;
+  /** At the right end of the header. */
+  note?: string;
+  /** Set only for trouble. */
+  tone?: Tone;
+  onPress?: () => void;
+  /** What `onPress` does, for screen readers. */
+  pressHint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The panel and header of a Dashboard tile. */
+export function TileFrame({
+  icon,
+  label,
+  spokenText,
+  note,
+  tone,
+  onPress,
+  pressHint,
+  style,
+  children,
+}: PropsWithChildren<TileFrameProps>): ReactElement {
+  const isLandscape = useIsLandscape();
+  const frameStyle = [usePanelStyle(tone), styles.tile, isLandscape && styles.compactTile, style];
+  const headerTone = tone ?? 'secondary';
+  const content = (
+    <>
+      <View style={styles.header}>
+        <Icon name={icon} size={18} tone={headerTone} />
+        <AppText variant="label" tone={headerTone} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {note !== undefined && (
+          <AppText variant="caption" tone={headerTone} style={styles.note}>
+            {note}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={spokenText}
+      accessibilityHint={pressHint}
+      onPress={onPress}
+      style={frameStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={spokenText} style={frameStyle}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: 'space-between', paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  compactTile: { paddingVertical: SPACING.xs + 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm - 2 },
+  label: { flexShrink: 1 },
+  note: { flex: 1, textAlign: 'right' },
+});
