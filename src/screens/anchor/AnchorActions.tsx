@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, ButtonRow } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { useTestAlarmButton } from '../../components/useTestAlarmButton';
+import { useServices } from '../../hooks/useServices';
+import { useStoreValue } from '../../hooks/useStoreValue';
+import { getCurrentFix } from '../../store/positionState';
+import { ArmButton } from './ArmButton';
+import { SilenceButton } from './SilenceButton';
+
+function NotSetActions(): ReactElement {
+  const { anchor } = useServices();
+  const hasFix = useStoreValue('position', (state) => getCurrentFix(state) !== null);
+  return (
+    <>
+      <Button
+        label="Set anchor here"
+        icon="anchor"
+        variant="primary"
+        size="underWay"
+        isDisabled={!hasFix}
+        onPress={() => anchor.setAnchorAtBoat()}
+      />
+      <Button {...useTestAlarmButton()} />
+    </>
+  );
+}
+
+function SetActions(): ReactElement {
+  const { anchor } = useServices();
+  return (
+    <>
+      <ArmButton />
+      <ButtonRow
+        buttons={[
+          useTestAlarmButton(),
+          { label: 'Clear anchor', onPress: () => anchor.clearAnchorPoint() },
+        ]}
+      />
+    </>
+  );
+}
+
+function ArmedActions(): ReactElement {
+  const { anchor } = useServices();
+  const [isConfirmingDisarm, setIsConfirmingDisarm] = useState(false);
+  return (
+    <>
+      <SilenceButton />
+      <ButtonRow
+        buttons={[
+          useTestAlarmButton(),
+          { label: 'Disarm', onPress: () => setIsConfirmingDisarm(true) },
+        ]}
+      />
+      {isConfirmingDisarm && (
+        <Dialog
+          title="Disarm the anchor alarm?"
+          body="Telltale will no longer warn you if the boat drifts."
+          confirmButton={{
+            label: 'Disarm alarm',
+            variant: 'alarm',
+            onPress: () => anchor.disarmAnchorWatch(),
+          }}
+          cancelButton={{ label: 'Keep armed' }}
+          onCancel={() => setIsConfirmingDisarm(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function AnchorActions(): ReactElement {
+  const hasAnchor = useStoreValue('anchorWatch', ({ anchor }) => anchor !== null);
+  const isArmed = useStoreValue('anchorWatch', ({ armed }) => armed !== null);
+  if (isArmed) return <ArmedActions />;
+  return hasAnchor ? <SetActions /> : <NotSetActions />;
+}

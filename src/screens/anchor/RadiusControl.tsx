@@ -1,0 +1,73 @@
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppSlider } from '../../components/AppSlider';
+import { AppText } from '../../components/AppText';
+import { StepButton } from '../../components/StepButton';
+import { formatMeters } from '../../domain/anchor/anchorText';
+import { MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from '../../domain/anchor/anchorWatch';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/metrics';
+
+const RADIUS_STEP_M = 5;
+
+interface RadiusControlProps {
+  radiusM: number;
+  /** Reports the slider's value during a drag, and null when the drag ends. */
+  onDraftChange: (radiusM: number | null) => void;
+}
+
+export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): ReactElement {
+  const { anchor } = useServices();
+  const isDraggingRef = useRef(false);
+
+  function commitRadius(value: number): void {
+    isDraggingRef.current = false;
+    anchor.setRadius(value);
+    onDraftChange(null);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.reading}>
+        <AppText variant="label" tone="secondary">
+          Radius
+        </AppText>
+        <AppText variant="figure">{formatMeters(radiusM)}</AppText>
+      </View>
+      <StepButton
+        direction={-1}
+        subject="radius"
+        isDisabled={radiusM <= MINIMUM_RADIUS_M}
+        onStep={() => commitRadius(radiusM - RADIUS_STEP_M)}
+      />
+      <AppSlider
+        label="Radius"
+        valueText={`${radiusM} meters`}
+        minimumValue={MINIMUM_RADIUS_M}
+        maximumValue={MAXIMUM_RADIUS_M}
+        step={RADIUS_STEP_M}
+        value={radiusM}
+        onSlidingStart={() => (isDraggingRef.current = true)}
+        // A screen reader changes the value without starting or ending a drag.
+        onValueChange={(value) =>
+          isDraggingRef.current ? onDraftChange(value) : commitRadius(value)
+        }
+        onSlidingComplete={commitRadius}
+        style={styles.slider}
+      />
+      <StepButton
+        direction={1}
+        subject="radius"
+        isDisabled={radiusM >= MAXIMUM_RADIUS_M}
+        onStep={() => commitRadius(radiusM + RADIUS_STEP_M)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  reading: { minWidth: 64 },
+  slider: { flex: 1 },
+});
