@@ -1,0 +1,1 @@
+export { AnchorScreen as default } from '../../src/screens/anchor/AnchorScreen';

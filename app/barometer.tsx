@@ -1,0 +1,1 @@
+export { BarometerScreen as default } from '../src/screens/barometer/BarometerScreen';

@@ -1,0 +1,1 @@
+export { ModuleScreen as default } from '../src/screens/module/ModuleScreen';

@@ -1,0 +1,1 @@
+export { SavedDataScreen as default } from '../src/screens/failures/SavedDataScreen';

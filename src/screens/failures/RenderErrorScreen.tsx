@@ -1,0 +1,66 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useActiveAlert } from '../../components/alerts/useActiveAlert';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StateMessage } from '../../components/StateMessage';
+import { usePalette } from '../../hooks/usePalette';
+import { useServices } from '../../hooks/useServices';
+
+/** The navigator is gone here, so this button takes the place of the banner. */
+function StopSoundButton(): ReactElement | null {
+  const { anchor, faults } = useServices();
+  const { alert } = useActiveAlert();
+  if (!alert?.isSounding) return null;
+  return (
+    <Button
+      label={alert.title}
+      icon="volume-off"
+      variant="alarm"
+      size="underWay"
+      onPress={() =>
+        alert.source === 'fault' ? faults.acknowledgeFault(alert.id) : anchor.silenceAnchorAlarm()
+      }
+    />
+  );
+}
+
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { screenColor } = usePalette();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <View style={[styles.screen, { backgroundColor: screenColor, paddingTop: top }]}>
+      <ScrollContent>
+        <StateMessage
+          icon="alert-circle-outline"
+          tone="warning"
+          title="This screen stopped working"
+          body="Alarms and trip recording are still running, and your data is safe."
+          action={{ label: 'Retry', onPress: () => void retry() }}
+        >
+          <StopSoundButton />
+          <AppText
+            selectable
+            variant="caption"
+            tone="secondary"
+            numberOfLines={4}
+            style={styles.cause}
+          >
+            {error.message}
+          </AppText>
+        </StateMessage>
+      </ScrollContent>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  cause: { textAlign: 'center' },
+});

@@ -1,0 +1,34 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, useEffect } from 'react';
+
+import { usePalette } from '../hooks/usePalette';
+import { useStoreValue } from '../hooks/useStoreValue';
+import { ignoreRejection } from '../services/runtime/ignoreRejection';
+import { AlertAnnouncer } from './AlertAnnouncer';
+import { useAppFonts } from './useAppFonts';
+
+/** The splash screen stays until the stored theme and the fonts are ready, so nothing flashes. */
+export function RootLayout(): ReactElement | null {
+  const { scheme, screenColor } = usePalette();
+  const areFontsReady = useAppFonts();
+  const isReady = useStoreValue('app', ({ isRestored }) => isRestored) && areFontsReady;
+
+  useEffect(() => ignoreRejection(setBackgroundColorAsync(screenColor)), [screenColor]);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = { ...baseTheme.colors, background: screenColor, card: screenColor };
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <AlertAnnouncer />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
