@@ -21,7 +21,7 @@ export interface AppOptions extends Omit<Partial<LaunchOptions>, 'isClockPaused'
 export interface BrowserApp {
   page: Page;
   /** Runs `callback` in the page, so it can use only its parameters. */
-  evaluate<Result>(callback: (phone: SimulatedPhone) => Result): Promise<Awaited<Result>>;
+  evaluate<Result>(callback: (phone: SimulatedPhone) => Result | Promise<Result>): Promise<Result>;
   advanceTime(durationMs: number): Promise<void>;
   /** Reloads the page on the stored data, at the current simulated time. */
   restartApp(): Promise<void>;
@@ -109,7 +109,7 @@ export async function openApp(
 
   return {
     page,
-    evaluate: async (callback) => await phone.evaluate(callback),
+    evaluate: (callback) => phone.evaluate(callback),
     advanceTime: (durationMs) =>
       phone.evaluate(({ adapters }, ms) => adapters.clock.advanceTime(ms), durationMs),
     restartApp: async () => {
