@@ -32,8 +32,8 @@ export interface EngineState {
   /** The start of the current run of frames; a gap over `FRAME_TIMEOUT_MS` starts a new run. */
   dataStartedAtMs: number;
   lastFrameAtMs: number;
-  /** Whether the latest PGN 127489 had a voltage. If not, battery status supplies it. */
-  hasOwnVoltage: boolean;
+  /** True if the latest PGN 127489 had no voltage; false before the first one, which may have. */
+  usesBatteryVoltage: boolean;
 }
 
 export function isStale(receivedAtMs: number, nowMs: number): boolean {
@@ -64,8 +64,8 @@ export function applyEngineFrame(
     readings: engine?.readings ?? {},
     dataStartedAtMs: isSameRun ? engine.dataStartedAtMs : nowMs,
     lastFrameAtMs: nowMs,
-    hasOwnVoltage:
-      frame.type === 'dynamic' ? frame.voltage !== null : (engine?.hasOwnVoltage ?? false),
+    usesBatteryVoltage:
+      frame.type === 'dynamic' ? frame.voltage === null : (engine?.usesBatteryVoltage ?? false),
   };
   return recordReadings(updatedEngine, frame, nowMs);
 }

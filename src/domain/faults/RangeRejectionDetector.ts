@@ -11,18 +11,20 @@ export class RangeRejectionDetector {
 
   observeRejectedFrame(type: EngineFrame['type'], isFaultOpen: boolean): FaultObservation[] {
     this.consecutiveCountByType[type] += 1;
-    if (!isFaultOpen) {
-      if (this.consecutiveCountByType[type] < REJECTION_COUNT_LIMIT) return [];
-      this.failingTypes.clear();
-    }
+    if (!isFaultOpen) this.failingTypes.clear();
+    const isRepeated = this.consecutiveCountByType[type] >= REJECTION_COUNT_LIMIT;
+    if (!isRepeated && !(isFaultOpen && this.isSuspected(type))) return [];
     this.failingTypes.add(type);
     return [{ code: 'DATA-RANGE', isPresent: true, value: null }];
   }
 
   observeValidFrame(type: EngineFrame['type']): FaultObservation[] {
     this.consecutiveCountByType[type] = 0;
-    // The set is empty for a fault that was restored at launch and has not recurred.
-    const isRelevant = this.failingTypes.size === 0 || this.failingTypes.has(type);
-    return isRelevant ? [{ code: 'DATA-RANGE', isPresent: false, value: null }] : [];
+    return this.isSuspected(type) ? [{ code: 'DATA-RANGE', isPresent: false, value: null }] : [];
+  }
+
+  /** The set is empty for a fault that was restored at launch and has not recurred. */
+  private isSuspected(type: EngineFrame['type']): boolean {
+    return this.failingTypes.size === 0 || this.failingTypes.has(type);
   }
 }

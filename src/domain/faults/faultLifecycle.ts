@@ -7,7 +7,7 @@ import type { FaultObservation } from './observations';
 const CLEARING_FRAME_COUNT = 3;
 const CLEARING_DURATION_MS = 10_000;
 /** After a longer gap in an engine's data, an earlier acknowledgement no longer holds. */
-export const ACKNOWLEDGEMENT_GAP_MS = 60_000;
+const ACKNOWLEDGEMENT_GAP_MS = 60_000;
 
 /** The unbroken run of observations in which an open fault was absent. */
 interface Recovery {
@@ -39,6 +39,10 @@ export function raiseFault(
     acknowledgedAtMs: null,
     peakValue: value,
   };
+}
+
+export function isAcknowledgementGap(lastDataAtMs: number, nowMs: number): boolean {
+  return getElapsedMs(lastDataAtMs, nowMs) > ACKNOWLEDGEMENT_GAP_MS;
 }
 
 function getPeakValue(fault: Fault, value: number | null): number | null {

@@ -47,6 +47,12 @@ export class FaultDetector {
     this.faults.applyObservations(engineInstance, detector.observeRejectedFrame(type, isFaultOpen));
   }
 
+  /** The frames of one module say nothing about the next. */
+  resetDetectors(): void {
+    this.rangeDetectorByInstance.clear();
+    this.lastFrameAtMsByInstance.clear();
+  }
+
   private getRangeDetector(engineInstance: number): RangeRejectionDetector {
     const detector =
       this.rangeDetectorByInstance.get(engineInstance) ?? new RangeRejectionDetector();

@@ -5,7 +5,7 @@ import {
   isFaultCurrent,
   isFaultOpen,
 } from '../../domain/faults/fault';
-import type { TrackedFault } from '../../domain/faults/faultLifecycle';
+import { isAcknowledgementGap, type TrackedFault } from '../../domain/faults/faultLifecycle';
 import { getElapsedMs } from '../../domain/time/elapsedTime';
 import { findOpenFault } from '../../store/faultState';
 import type { ServiceContext } from '../runtime/ServiceContext';
@@ -25,7 +25,7 @@ export class FaultLog {
   }
 
   async loadFaults(): Promise<void> {
-    const { database, stores } = this.context;
+    const { clock, database, stores } = this.context;
     const storedFaults = await database.runTask(readFaults);
     const state = stores.faults.getState();
     const newFaults = excludeKnownIds(storedFaults, [...state.currentFaults, ...state.pastFaults]);
@@ -36,9 +36,12 @@ export class FaultLog {
     const isSuperseded = (fault: Fault): boolean =>
       isFaultOpen(fault) && findOpenFault(state, fault.code, fault.engineInstance) !== undefined;
     this.saveFaults(
-      newFaults
-        .filter(isFaultCurrent)
-        .map((fault) => (isSuperseded(fault) ? { ...fault, state: 'cleared' } : fault)),
+      newFaults.filter(isFaultCurrent).map((fault) => ({
+        ...fault,
+        state: isSuperseded(fault) ? 'cleared' : fault.state,
+        // The frame that ended the gap may have arrived before this fault was loaded.
+        isAcknowledgementExpired: isAcknowledgementGap(fault.lastSeenMs, clock.getTimeMs()),
+      })),
     );
   }
 

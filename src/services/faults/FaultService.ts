@@ -8,13 +8,12 @@ import {
 } from '../../domain/faults/fault';
 import { getFaultSource } from '../../domain/faults/faultCatalog';
 import {
-  ACKNOWLEDGEMENT_GAP_MS,
   applyObservation,
+  isAcknowledgementGap,
   raiseFault,
   type TrackedFault,
 } from '../../domain/faults/faultLifecycle';
 import type { FaultObservation } from '../../domain/faults/observations';
-import { getElapsedMs } from '../../domain/time/elapsedTime';
 import { findOpenFault } from '../../store/faultState';
 import type { ServiceContext } from '../runtime/ServiceContext';
 import { FaultLog } from './FaultLog';
@@ -50,8 +49,7 @@ export class FaultService {
     const faults = this.getOpenFaults().filter((fault) => fault.engineInstance === engineInstance);
     if (faults.length === 0) return;
     const lastDataAtMs = lastFrameAtMs ?? Math.max(...faults.map((fault) => fault.lastSeenMs));
-    if (getElapsedMs(lastDataAtMs, this.context.clock.getTimeMs()) <= ACKNOWLEDGEMENT_GAP_MS)
-      return;
+    if (!isAcknowledgementGap(lastDataAtMs, this.context.clock.getTimeMs())) return;
     this.faultLog.saveFaults(faults.map((fault) => ({ ...fault, isAcknowledgementExpired: true })));
   }
 
@@ -74,7 +72,8 @@ export class FaultService {
       faults
         .filter((fault) => isSameCondition(fault, target))
         .filter((fault) => fault === target || !isFaultOpen(fault))
-        .map((fault) => markAcknowledged(fault, clock.getTimeMs())),
+        .map((fault) => markAcknowledged(fault, clock.getTimeMs()))
+        .map((fault) => ({ ...fault, isAcknowledgementExpired: false })),
     );
     vibrator.playHaptic();
   }

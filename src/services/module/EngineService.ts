@@ -47,7 +47,7 @@ export class EngineService {
 
   receiveBatteryFrame({ batteryInstance, voltage }: BatteryFrame): void {
     const engine = this.engineByInstance.get(batteryInstance);
-    if (engine === undefined || engine.hasOwnVoltage) return;
+    if (!engine?.usesBatteryVoltage) return;
     const nowMs = this.context.clock.getTimeMs();
     this.engineByInstance.set(batteryInstance, recordReadings(engine, { voltage }, nowMs));
     this.faultDetector.inspectBatteryVoltage(batteryInstance, voltage);

@@ -57,6 +57,7 @@ export class ModuleService {
   private resetModule(): void {
     this.connection.stopMonitoring();
     this.engine.resetEngines();
+    this.faultDetector.resetDetectors();
     this.context.stores.module.setState(INITIAL_MODULE_STATE);
   }
 
