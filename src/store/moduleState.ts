@@ -7,6 +7,8 @@ export interface ModuleState {
   rssiDbm: number | null;
   /** The BLE link opened, but no valid engine frame came over it. */
   isLinkSilent: boolean;
+  /** In the background: no attempt is pending, and the next one needs a tick. */
+  isRetryDelayed: boolean;
   frameCount: number;
   rejectedFrameCount: number;
 }
@@ -25,6 +27,7 @@ export const INITIAL_MODULE_STATE: ModuleState = {
   moduleName: null,
   rssiDbm: null,
   isLinkSilent: false,
+  isRetryDelayed: false,
   frameCount: 0,
   rejectedFrameCount: 0,
 };

@@ -18,6 +18,9 @@ export class AlarmService {
     stores.faults.subscribe(() => this.syncAlarm());
     stores.anchorWatch.subscribe(() => this.syncAlarm());
     stores.settings.subscribe(() => this.syncAlarm());
+    stores.module.subscribe(({ isRetryDelayed }, previous) => {
+      if (isRetryDelayed !== previous.isRetryDelayed) this.syncAlarm();
+    });
     ticker.addTickListener((nowMs) => {
       const isTestOver =
         this.testStartedAtMs !== null &&
@@ -46,12 +49,12 @@ export class AlarmService {
     return selectAlarmLoop(currentFaults, anchorWatch.getState(), alarmSound) ?? testLoop;
   }
 
-  /** While an alarm could start, the silent loop supplies ticks and an active audio session. */
+  /** While a deadline is pending, the silent loop supplies ticks and an active audio session. */
   private selectIdleLoop(): 'silence' | null {
     const { anchorWatch, module } = this.context.stores;
-    const isWatching =
-      anchorWatch.getState().armed !== null || module.getState().monitoringStatus === 'connected';
-    return isWatching ? 'silence' : null;
+    const { monitoringStatus, isRetryDelayed } = module.getState();
+    const isArmed = anchorWatch.getState().armed !== null;
+    return isArmed || monitoringStatus === 'connected' || isRetryDelayed ? 'silence' : null;
   }
 
   private syncAlarm(): void {

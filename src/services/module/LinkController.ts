@@ -7,7 +7,7 @@ interface LinkListeners {
   onSentence(sentence: string): void;
   onOpen(moduleName: string | null): void;
   /** The attempt failed or the open link broke. Not called for `closeLink`. */
-  onFailure(): void;
+  onFailure(wasOpen: boolean): void;
 }
 
 /** Owns the one BLE link, so that attempts never overlap and a replaced link is never heard from. */
@@ -29,8 +29,9 @@ export class LinkController {
     const isCurrent = (): boolean => attemptId === this.attemptId;
     const handleFailure = (): void => {
       if (!isCurrent()) return;
+      const wasOpen = this.status === 'open';
       void this.closeLink();
-      this.listeners.onFailure();
+      this.listeners.onFailure(wasOpen);
     };
     this.status = 'opening';
     await disconnection;

@@ -6,7 +6,7 @@ import { RETRY_INTERVAL_MS, type ServiceContext } from '../runtime/ServiceContex
 import { LinkController } from './LinkController';
 
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
-/** In the background no tick may follow a failure, so this many are retried without waiting. */
+/** In the background one attempt stays pending, so this many failures are retried at once. */
 const IMMEDIATE_RETRY_LIMIT = 3;
 
 /** The connection state machine for the remembered module: connecting, connected, lost, retry. */
@@ -27,7 +27,7 @@ export class ModuleConnection {
     this.link = new LinkController(moduleLink, {
       onSentence,
       onOpen: (moduleName) => this.handleLinkOpen(moduleName),
-      onFailure: () => this.handleLinkFailure(),
+      onFailure: (wasOpen) => this.handleLinkFailure(wasOpen),
     });
     ticker.addTickListener((nowMs) => this.checkTimeouts(nowMs));
     ticker.addPeriodicListener(RETRY_INTERVAL_MS, () => void this.refreshSignalStrength());
@@ -71,7 +71,11 @@ export class ModuleConnection {
   private closeLink(): void {
     void this.link.closeLink();
     this.silentSinceMs = null;
-    setChangedState(this.context.stores.module, { rssiDbm: null, isLinkSilent: false });
+    setChangedState(this.context.stores.module, {
+      rssiDbm: null,
+      isLinkSilent: false,
+      isRetryDelayed: false,
+    });
     if (this.getStatus() === 'connected') this.enterStatus('lost');
   }
 
@@ -82,6 +86,7 @@ export class ModuleConnection {
     if (moduleId === null || !isBluetoothOn || this.getStatus() === 'idle') return;
     this.attemptStartedAtMs = clock.getTimeMs();
     this.silentSinceMs = null;
+    setChangedState(stores.module, { isRetryDelayed: false });
     void this.link.openLink(
       moduleId,
       stores.app.getState().isForeground ? RETRY_INTERVAL_MS : null,
@@ -94,15 +99,17 @@ export class ModuleConnection {
     void this.refreshSignalStrength();
   }
 
-  private handleLinkFailure(): void {
+  private handleLinkFailure(wasOpen: boolean): void {
     const { clock, stores } = this.context;
     this.closeLink();
+    if (wasOpen) this.enterStatus('lost');
     if (this.isRetryDue(clock.getTimeMs())) {
       this.immediateRetryCount = 0;
       this.startAttempt();
     } else if (!stores.app.getState().isForeground) {
       this.immediateRetryCount += 1;
       if (this.immediateRetryCount <= IMMEDIATE_RETRY_LIMIT) this.startAttempt();
+      else stores.module.setState({ isRetryDelayed: true });
     }
   }
 
