@@ -47,6 +47,8 @@ async function resumeMonitoring(
   startEngineNotifications(context);
   startKeepAwake(context);
   ticker.startTicking();
+  // After a launch by the OS, the fixes that it delivers are evaluated before any timeout.
+  if (stores.app.getState().isForeground) ticker.runTick();
 }
 
 export async function launchServices(

@@ -27,14 +27,15 @@ interface ScheduledSeries {
   gpsLost: ArmedWatch['gpsLost'];
   originMs: number;
   firstDueMs: number;
-  scheduledAtMs: number;
+  /** −Infinity for the first series: a runtime that lives for one fix must not defer that fix. */
+  renewedAtMs: number;
   hasFailed: boolean;
 }
 
 function isRenewalDue(series: ScheduledSeries, armed: ArmedWatch, nowMs: number): boolean {
   if (series.gpsLost !== armed.gpsLost || nowMs > series.firstDueMs) return true;
   const isOutdated = series.hasFailed || series.originMs !== getBackupOriginMs(armed);
-  return isOutdated && getElapsedMs(series.scheduledAtMs, nowMs) >= BACKUP_RENEWAL_INTERVAL_MS;
+  return isOutdated && getElapsedMs(series.renewedAtMs, nowMs) >= BACKUP_RENEWAL_INTERVAL_MS;
 }
 
 /**
@@ -55,7 +56,8 @@ export function startBackupNotifications({
     const originMs = getBackupOriginMs(armed);
     const firstDueMs = getFirstBackupDueMs(originMs, nowMs);
     const { gpsLost } = armed;
-    const newSeries = { gpsLost, originMs, firstDueMs, scheduledAtMs: nowMs, hasFailed: false };
+    const renewedAtMs = series === null ? Number.NEGATIVE_INFINITY : nowMs;
+    const newSeries = { gpsLost, originMs, firstDueMs, renewedAtMs, hasFailed: false };
     BACKUP_NOTIFICATIONS.forEach((notification, index) => {
       notifier
         .scheduleNotification(notification, firstDueMs + index * BACKUP_INTERVAL_MS)
@@ -78,7 +80,9 @@ export function startBackupNotifications({
     mayBeScheduled = series !== null;
   }
 
-  stores.anchorWatch.subscribe(syncSeries);
+  stores.anchorWatch.subscribe(({ armed }, previous) => {
+    // Arming and disarming also change this. Fixes wait for the tick that ends their batch.
+    if (armed?.gpsLost !== previous.armed?.gpsLost) syncSeries();
+  });
   ticker.addTickListener(syncSeries);
-  syncSeries();
 }

@@ -46,6 +46,12 @@ export function startBackgroundLocation(context: ServiceContext): void {
     void runExclusively(applyRequiredMode);
   }
 
+  /** The OS ends the updates when location is revoked, which in the background goes unnoticed. */
+  function reapplyMode(): void {
+    appliedMode = 'unknown';
+    syncMode();
+  }
+
   function syncModeIfChanged(): void {
     const requiredMode = getRequiredBackgroundMode(context);
     if (requiredMode === lastRequiredMode) return;
@@ -56,12 +62,8 @@ export function startBackgroundLocation(context: ServiceContext): void {
   stores.anchorWatch.subscribe(syncModeIfChanged);
   stores.trips.subscribe(syncModeIfChanged);
   stores.module.subscribe(syncModeIfChanged);
-  stores.app.subscribe(syncMode);
-  stores.permissions.subscribe(() => {
-    // The OS ends the updates when a permission is revoked or location is switched off.
-    appliedMode = 'unknown';
-    syncMode();
-  });
+  stores.app.subscribe(reapplyMode);
+  stores.permissions.subscribe(reapplyMode);
   ticker.addPeriodicListener(RETRY_INTERVAL_MS, syncMode);
   syncMode();
 }
