@@ -48,6 +48,15 @@ export class BarometerService {
     });
   }
 
+  /** Waits for a first reading again, instead of reporting the sensor as silent. */
+  clearReadings(): void {
+    const { clock, stores } = this.context;
+    stores.barometer.setState({ readings: [] });
+    if (this.subscription === null) return;
+    this.subscription.startedAtMs = clock.getTimeMs();
+    this.updateSensorStatus();
+  }
+
   private syncSubscription(): void {
     const { clock, pressureSensor, stores } = this.context;
     const shouldSample =

@@ -61,7 +61,7 @@ export function createServices(adapters: ServiceAdapters): Services {
   const barometer = new BarometerService(context);
   // Created last, so that on each tick it sees the timeouts that the others have just evaluated.
   const alarm = new AlarmService(context);
-  const dataOwners = { alarm, export: exportService, faults, module, pins, trips };
+  const dataOwners = { alarm, export: exportService, faults, module, pins, scan, trips };
   const storage = new StorageService(context, { ...dataOwners, barometer });
 
   return {
@@ -74,7 +74,6 @@ export function createServices(adapters: ServiceAdapters): Services {
     permissions,
     position,
     recording,
-    scan,
     settings: new SettingsService(context),
     storage,
     launchCompletion: launchServices(context, {

@@ -43,6 +43,12 @@ export class ScanService {
     if (this.activeScan !== null) this.endScan('finished');
   }
 
+  /** Stops any scan and drops its results. */
+  resetScan(): void {
+    this.endScan('idle');
+    this.context.stores.scan.setState({ discoveredModules: [] });
+  }
+
   private endScan(scanStatus: ScanState['scanStatus']): void {
     this.activeScan?.stopScan();
     this.activeScan = null;

@@ -1,5 +1,14 @@
 type Write = () => Promise<void>;
 
+async function attemptWrite(write: Write): Promise<boolean> {
+  try {
+    await write();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /**
  * Runs writes in order without making the caller wait. A write that fails stays at the head of the
  * queue until `retryWrites`, so a full disk delays data instead of dropping it.
@@ -35,16 +44,15 @@ export class WriteQueue {
 
   private async runWrites(): Promise<void> {
     this.status = 'running';
-    try {
-      // A Map iterator also visits the entries that are added while it runs.
-      for (const [key, write] of this.writesByKey) {
-        await write();
-        if (this.writesByKey.get(key) === write) this.writesByKey.delete(key);
-      }
-      this.status = 'idle';
-    } catch {
-      this.status = 'failed';
+    // A Map iterator also visits the entries that are added while it runs.
+    for (const [key, write] of this.writesByKey) {
+      const hasSucceeded = await attemptWrite(write);
+      // A write that was replaced or discarded while it ran is not retried.
+      if (this.writesByKey.get(key) !== write) continue;
+      if (!hasSucceeded) break;
+      this.writesByKey.delete(key);
     }
+    this.status = this.writesByKey.size === 0 ? 'idle' : 'failed';
     this.onFailingChange(this.status === 'failed');
   }
 }
