@@ -29,8 +29,8 @@ export function getPressureTrend(readings: readonly PressureReading[]): Pressure
   const reference = least(readings, getDeviationMs);
   if (reference === undefined || getDeviationMs(reference) > TREND_TOLERANCE_MS) return null;
 
-  // Rounded to the displayed precision, so that the direction agrees with the number beside it.
-  const changeHPa = Number((latest.value - reference.value).toFixed(1));
+  // Rounding removes the floating-point residue that would make a change of exactly 1 hPa steady.
+  const changeHPa = Number((latest.value - reference.value).toFixed(3));
   if (Math.abs(changeHPa) < STEADY_LIMIT_HPA) return { direction: 'steady', changeHPa };
   return { direction: changeHPa > 0 ? 'rising' : 'falling', changeHPa };
 }
