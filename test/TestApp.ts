@@ -1,6 +1,7 @@
 import { encodeDynamicSentence, encodeRapidSentence } from '../dev/simulator/encodeFrame';
 import type { RawFix } from '../src/domain/navigation/fix';
 import { type Coordinate, offsetCoordinate } from '../src/domain/navigation/geodesy';
+import { SECOND_MS } from '../src/domain/time/elapsedTime';
 import { createServices, type Services } from '../src/services/createServices';
 import {
   createFakeAdapters,
@@ -60,6 +61,20 @@ export class TestApp {
     return this.adapters.clock.advanceTime(durationMs);
   }
 
+  /** Like `advanceTime`, with the status event that a playing loop emits each second. */
+  async advanceTimeWithAudioTicks(durationMs: number): Promise<void> {
+    await this.repeatEverySecond(durationMs, () => this.adapters.alarmPlayer.emitStatus());
+  }
+
+  /** Advances time by `durationMs`, and runs `action` at the end of each second. */
+  async repeatEverySecond(durationMs: number, action: () => unknown): Promise<void> {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
+      await this.advanceTime(SECOND_MS);
+      await action();
+      await settlePromises();
+    }
+  }
+
   /** Scans, and connects to the first module found. */
   async connectModule(): Promise<void> {
     const { module, scan, stores } = this.services;
@@ -87,9 +102,14 @@ export class TestApp {
 
   /** Delivers one fix; by default a stationary one at `ORIGIN`, accurate to 5 m, stamped now. */
   async sendFix(values: Partial<RawFix> = {}): Promise<void> {
+    await this.sendFixBatch([values]);
+  }
+
+  /** Delivers the fixes in one batch, each with the defaults of `sendFix`. */
+  async sendFixBatch(batch: Partial<RawFix>[]): Promise<void> {
     const timestampMs = this.adapters.clock.getTimeMs();
     const defaults = { ...ORIGIN, timestampMs, speedMs: 0, headingDeg: null, accuracyM: 5 };
-    await this.adapters.locationSource.emitFixes([{ ...defaults, ...values }]);
+    await this.adapters.locationSource.emitFixes(batch.map((fix) => ({ ...defaults, ...fix })));
     await settlePromises();
   }
 

@@ -8,12 +8,18 @@ export class FakeNotifier implements Notifier {
   readonly shownById = new Map<string, LocalNotification>();
   readonly scheduledById = new Map<string, LocalNotification & { dueAtMs: number }>();
   readonly silenceListeners = new ListenerSet();
+  /** Every posted notification, the oldest first, unless it is a `status` update. */
+  readonly postedAlerts: LocalNotification[] = [];
+  /** When set, `scheduleNotification` rejects with it. */
+  scheduleError: Error | null = null;
 
   async postNotification(notification: LocalNotification): Promise<void> {
     this.shownById.set(notification.id, notification);
+    if (notification.kind !== 'status') this.postedAlerts.push(notification);
   }
 
   async scheduleNotification(notification: LocalNotification, dueAtMs: number): Promise<void> {
+    if (this.scheduleError) throw this.scheduleError;
     this.scheduledById.set(notification.id, { ...notification, dueAtMs });
   }
 
