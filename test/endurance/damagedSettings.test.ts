@@ -1,0 +1,56 @@
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
+import { getWatchState, launchArmedApp } from '../support/anchorActions';
+import type { TestApp } from '../TestApp';
+
+const DAMAGED_TEXTS = ['', '{"state":{"tempU', 'null', '[]', '7', '{"state":"F","version":1}'];
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await launchArmedApp();
+  app.services.settings.changeSettings({ tempUnit: 'F' });
+});
+
+async function restartWithItem(key: string, text: string) {
+  await app.advanceTime(250);
+  app.adapters.keyValueStorage.items.set(key, text);
+  await app.restartApp();
+}
+
+function getSettings() {
+  return app.services.stores.settings.getState();
+}
+
+it.each(DAMAGED_TEXTS)('uses the defaults for the stored settings %j', async (text) => {
+  await restartWithItem('telltale.settings', text);
+  expect(getSettings()).toEqual(DEFAULT_SETTINGS);
+});
+
+it.each([1, 99])('keeps the intact fields of settings with version %d', async (version) => {
+  const state = { speedUnit: 'mph', coolantWarnC: 'hot', alarmVolume: -3 };
+  await restartWithItem('telltale.settings', JSON.stringify({ state, version }));
+  expect(getSettings()).toEqual({ ...DEFAULT_SETTINGS, speedUnit: 'mph' });
+});
+
+it('keeps the anchor watch when the settings are damaged', async () => {
+  await restartWithItem('telltale.settings', '{');
+  expect(getWatchState(app)).toBe('armed');
+});
+
+it('saves a change over damaged settings', async () => {
+  await restartWithItem('telltale.settings', '{');
+  app.services.settings.changeSettings({ theme: 'light' });
+  await app.restartApp();
+  expect(getSettings().theme).toBe('light');
+});
+
+it.each(DAMAGED_TEXTS)('shows the stored anchor watch %j as off', async (text) => {
+  await restartWithItem('telltale.anchorWatch', text);
+  expect(getWatchState(app)).toBe('off');
+});
+
+it('launches with the defaults when the storage cannot be read', async () => {
+  jest.spyOn(app.adapters.keyValueStorage, 'getItem').mockRejectedValue(new Error('I/O error'));
+  await app.restartApp();
+  expect(getSettings()).toEqual(DEFAULT_SETTINGS);
+});
