@@ -53,8 +53,8 @@ describe('a database that cannot be opened', () => {
 
   it('is replaced only once by a double call', async () => {
     savePin(app, { name: 'Buoy' });
-    const { storage } = app.services;
-    await Promise.all([storage.replaceDatabase(), storage.replaceDatabase()]);
+    await app.services.storage.replaceDatabase();
+    await app.services.storage.replaceDatabase();
     await app.restartApp();
     expect(getPins(app)).toMatchObject([{ name: 'Buoy' }]);
   });

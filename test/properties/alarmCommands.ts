@@ -10,7 +10,7 @@ export type AlarmCommand =
   | { type: 'arm' | 'disarm' | 'silence' | 'acknowledge' | 'lock' | 'unlock' };
 
 /** Time passes for `delaySeconds`, and then `command` is applied. */
-export interface AlarmStep {
+interface AlarmStep {
   delaySeconds: number;
   command: AlarmCommand;
 }

@@ -15,7 +15,7 @@ interface PlanePoint {
 }
 
 /** Meters east (`x`) and north (`y`) of the path's first coordinate. */
-export interface ProjectedPoint<Source> extends PlanePoint {
+interface ProjectedPoint<Source> extends PlanePoint {
   source: Source;
 }
 

@@ -47,6 +47,11 @@ it.each([
   expect(getWatchState(app)).toBe('off');
 });
 
+it('confirms arming with one haptic pulse', () => {
+  app.services.anchor.armAnchorWatch();
+  expect(app.adapters.vibrator.hapticCount).toBe(1);
+});
+
 it('does not arm without an anchor point', () => {
   app.services.anchor.clearAnchorPoint();
   app.services.anchor.armAnchorWatch();
