@@ -1,6 +1,13 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 
 import type { SqlConnection, SqlDatabase, SqlValue } from '../../src/platform/SqlDatabase';
+
+/** Faster than sql.js's `getAsObject`, which decodes the column names again for each row. */
+function createRow(columnNames: string[], values: unknown[]): object {
+  const row: Record<string, unknown> = {};
+  columnNames.forEach((name, index) => (row[name] = values[index]));
+  return row;
+}
 
 /** Real SQLite through sql.js, with injectable failures. */
 export class InMemorySqlDatabase implements SqlDatabase {
@@ -15,6 +22,7 @@ export class InMemorySqlDatabase implements SqlDatabase {
     if (this.openError) throw this.openError;
     const sqlJs = await initSqlJs();
     const database = (this.database ??= new sqlJs.Database());
+    const statementsBySql = new Map<string, Statement>();
     return {
       executeScript: async (sql) => {
         database.exec(sql);
@@ -22,14 +30,13 @@ export class InMemorySqlDatabase implements SqlDatabase {
       executeStatement: async (sql, parameters) => {
         if (this.writeError) throw this.writeError;
         this.executedStatementCount += 1;
-        database.run(sql, parameters);
+        const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+        statementsBySql.set(sql, statement);
+        statement.run(parameters);
       },
       queryRows: async <Row>(sql: string, parameters: SqlValue[]) => {
-        const statement = database.prepare(sql, parameters);
-        const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
-        statement.free();
-        return rows;
+        const [result] = database.exec(sql, parameters);
+        return result?.values.map((values) => createRow(result.columns, values) as Row) ?? [];
       },
     };
   }
