@@ -17,7 +17,7 @@ export function AppSlider({
   style,
   ...sliderProps
 }: AppSliderProps): ReactElement {
-  const { accentColor, borderColor, primaryTextColor } = usePalette();
+  const { accentColor, borderColor } = usePalette();
   return (
     <Slider
       accessibilityLabel={label}
@@ -25,7 +25,7 @@ export function AppSlider({
       tapToSeek
       minimumTrackTintColor={accentColor}
       maximumTrackTintColor={borderColor}
-      thumbTintColor={primaryTextColor}
+      thumbTintColor={accentColor}
       thumbSize={24}
       {...sliderProps}
       style={[styles.slider, style]}

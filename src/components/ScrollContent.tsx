@@ -12,7 +12,6 @@ export function useContentStyle(): ViewStyle {
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAXIMUM_CONTENT_WIDTH + insets.left + insets.right,
-    gap: SPACING.sm,
     paddingLeft: insets.left + SPACING.md,
     paddingRight: insets.right + SPACING.md,
     paddingBottom: insets.bottom + SPACING.lg,
@@ -20,5 +19,6 @@ export function useContentStyle(): ViewStyle {
 }
 
 export function ScrollContent({ children }: PropsWithChildren): ReactElement {
-  return <ScrollView contentContainerStyle={useContentStyle()}>{children}</ScrollView>;
+  const contentStyle = [useContentStyle(), { gap: SPACING.sm }];
+  return <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>;
 }

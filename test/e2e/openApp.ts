@@ -38,7 +38,7 @@ function getSafeAreaInsets({ width, height }: ViewportSize): Record<string, numb
 /** Returns a list that receives each error of `page`. Requests to other origins are blocked. */
 export async function collectPageErrors(page: Page, origin: string): Promise<string[]> {
   const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(`Uncaught: ${error.stack ?? error.message}`));
+  page.on('pageerror', (error) => errors.push(`Uncaught: ${error.stack || String(error)}`));
   page.on('console', (message) => {
     if (message.type() === 'error') errors.push(`Console: ${message.text()}`);
   });
@@ -101,11 +101,13 @@ export async function openApp(
     if (errors.length > 0) throw new Error(`The page reported errors:\n${errors.join('\n')}`);
   }
 
-  await page.goto(origin + route);
-  let phone = await waitForPhone().catch(async (error: unknown) => {
-    await closeApp();
-    throw error;
-  });
+  let phone = await page
+    .goto(origin + route)
+    .then(waitForPhone)
+    .catch(async (error: unknown) => {
+      await closeApp();
+      throw error;
+    });
 
   return {
     page,
@@ -113,6 +115,8 @@ export async function openApp(
     advanceTime: (durationMs) =>
       phone.evaluate(({ adapters }, ms) => adapters.clock.advanceTime(ms), durationMs),
     restartApp: async () => {
+      // Simulated time outruns the database worker; a load resolves once its queue is empty.
+      await phone.evaluate(({ services }) => services.storage.loadStoredData());
       const startTimeMs = await phone.evaluate(({ adapters }) => adapters.clock.getTimeMs());
       const restartOptions: LaunchOptions = { ...launchOptions, startTimeMs, isRestart: true };
       await page.evaluate((name) => (window.name = name), JSON.stringify(restartOptions));

@@ -8,6 +8,15 @@ export class BrowserAlarmPlayer implements AlarmPlayer {
   private requestedLoop: AudioLoop | null = null;
   private readonly player = createNativeAlarmPlayer();
 
+  constructor() {
+    // A browser rejects play() if the loop changes before it has loaded, and expo-audio drops the promise.
+    window.addEventListener('unhandledrejection', (event) => {
+      if (event.reason instanceof DOMException && event.reason.name === 'AbortError') {
+        event.preventDefault();
+      }
+    });
+  }
+
   get isAlarmSounding(): boolean {
     return this.isPlaying() && this.requestedLoop !== 'silence';
   }

@@ -10,6 +10,7 @@ import { toCoordinate } from '../../simulator/terrain';
 import type { LaunchOptions } from '../launchOptions';
 import { configureAdapters } from './configureAdapters';
 import { createPreviewAdapters, type PreviewAdapters } from './createPreviewAdapters';
+import { polyfillTextInputState } from './polyfillTextInputState';
 
 /** What the panel and the Chromium tests control. */
 export interface SimulatedPhone {
@@ -55,6 +56,7 @@ export async function startPhone(options: LaunchOptions): Promise<SimulatedPhone
   const simulator = new Simulator(adapters, scenario, startTimeMs);
   simulator.hasGpsSignal = options.hasGpsSignal ?? true;
   simulator.startSimulation();
+  polyfillTextInputState();
   const services = startApp(adapters);
 
   // The lead-in runs before the first wait for the database, and thus before React's first render.

@@ -12,7 +12,7 @@ import { TachometerDial } from './tachometer/TachometerDial';
 import { TileFrame } from './TileFrame';
 import { useEngineReading } from './useEngineReading';
 
-const MINIMUM_HEIGHT = 136;
+const MINIMUM_HEIGHT = 116;
 
 export function RpmTile(): ReactElement {
   const { settings } = useServices();

@@ -19,7 +19,7 @@ export const FaultCard = memo(function FaultCard({ fault }: { fault: Fault }): R
   const voltHigh = useSetting('voltHigh');
   const isSounding = isFaultSounding(fault);
   return (
-    <Panel tone={isSounding ? 'critical' : undefined}>
+    <Panel tone={isSounding ? 'critical' : undefined} style={styles.card}>
       {canAcknowledgeFault(fault) ? (
         <Touchable onPress={() => faults.acknowledgeFault(fault.id)} style={styles.content}>
           <FaultDetails fault={fault} />
@@ -47,6 +47,7 @@ export const FaultCard = memo(function FaultCard({ fault }: { fault: Fault }): R
 });
 
 const styles = StyleSheet.create({
+  card: { marginTop: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.md },
   presetButton: { margin: SPACING.md, marginTop: -SPACING.xs },
 });

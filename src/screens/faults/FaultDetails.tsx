@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SEVERITY_APPEARANCE } from '../../components/severityAppearance';
-import { type Fault, isFaultCurrent } from '../../domain/faults/fault';
+import { type Fault, isFaultCurrent, isFaultSounding } from '../../domain/faults/fault';
 import { FAULT_CATALOG } from '../../domain/faults/faultCatalog';
 import {
   formatFaultAdvice,
@@ -27,6 +27,8 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactElement {
   const { severity, title } = FAULT_CATALOG[fault.code];
   const isCurrent = isFaultCurrent(fault);
   const tone = isCurrent ? SEVERITY_APPEARANCE[severity].tone : 'secondary';
+  // A sounding fault's card is already tinted.
+  const badgeColor = isFaultSounding(fault) ? palette.panelColor : getTintColor(palette, tone);
   const description = (isCurrent ? formatFaultAdvice : formatFaultPeak)(fault, tempUnit);
   const tags = [
     fault.code,
@@ -42,7 +44,7 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactElement {
           <AppText variant="heading" style={styles.title}>
             {title}
           </AppText>
-          <View style={[styles.badge, { backgroundColor: getTintColor(palette, tone) }]}>
+          <View style={[styles.badge, { backgroundColor: badgeColor }]}>
             <AppText variant="label" tone={tone} style={styles.badgeText}>
               {severity}
             </AppText>

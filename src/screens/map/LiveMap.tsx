@@ -14,7 +14,7 @@ interface LiveMapProps extends Pick<MapViewProps, 'padding' | 'onPan' | 'onLongP
   boatHeadingDeg: number | null;
   mapHeadingDeg: number;
   isFollowing: boolean;
-  /** Drawn even if it is a draft that has not been saved. */
+  /** The camera centers on it, and it is drawn even if it is an unsaved draft. */
   editedPin: Pin | null;
   /** Must keep its identity, or every pin marker is rebuilt on each fix. */
   onPinPress: (pin: Pin) => void;
@@ -37,10 +37,10 @@ export function LiveMap({
     return (isDraft ? [...pins, editedPin] : pins).map((pin) => createPinMarker(pin, onPinPress));
   }, [editedPin, onPinPress, pins]);
 
-  const camera: MapCamera =
-    isFollowing && boatMarker
-      ? { mode: 'follow', center: boatMarker.coordinate, headingDeg: mapHeadingDeg }
-      : { mode: 'free', headingDeg: mapHeadingDeg };
+  const center = editedPin ?? (isFollowing ? boatMarker?.coordinate : null);
+  const camera: MapCamera = center
+    ? { mode: 'follow', center: { lat: center.lat, lon: center.lon }, headingDeg: mapHeadingDeg }
+    : { mode: 'free', headingDeg: mapHeadingDeg };
   return (
     <SatelliteMap
       {...mapProps}

@@ -1,33 +1,30 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActiveAlertBanner } from '../../components/alerts/ActiveAlertBanner';
 import { ImageryStatusBar } from '../../components/map/ImageryStatusBar';
 import type { Pin } from '../../domain/pins/pin';
-import type { Trip } from '../../domain/trips/trip';
 import { useBoatHeading } from '../../hooks/useBoatHeading';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { LiveMap } from './LiveMap';
-import { MapNotices } from './MapNotices';
-import { OrientationButton } from './OrientationButton';
+import { MapControls } from './MapControls';
 import { PinSheet } from './pins/PinSheet';
-import { RecenterButton } from './RecenterButton';
-import { RecordControl } from './RecordControl';
-import { SpeedCard } from './SpeedCard';
-import { TripStoppedNotice } from './TripStoppedNotice';
+
+/** Roughly the share of the window that the pin sheet covers. */
+const PIN_SHEET_HEIGHT_RATIO = 0.55;
 
 export function MapScreen(): ReactElement {
   const { pins } = useServices();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const headingDeg = useBoatHeading();
   const [isFollowing, setIsFollowing] = useState(true);
   const [isHeadingUp, setIsHeadingUp] = useState(false);
   const [editedPin, setEditedPin] = useState<Pin | null>(null);
-  const [stoppedTrip, setStoppedTrip] = useState<{ trip: Trip | null } | null>(null);
   const [bannerSize, handleBannerLayout] = useLayoutSize();
   // The map is mounted anew on each visit, so it starts on the boat.
   useFocusEffect(useCallback(() => setIsFollowing(true), []));
@@ -36,6 +33,9 @@ export function MapScreen(): ReactElement {
   const bannerTop = insets.top + SPACING.sm;
   const controlsTop = bannerTop + bannerSize.height;
   const controlsBottom = insets.bottom + SPACING.md;
+  const coveredHeight = editedPin
+    ? windowHeight * PIN_SHEET_HEIGHT_RATIO
+    : controlsBottom + TOUCH_TARGET.underWay;
 
   return (
     <View style={styles.screen}>
@@ -45,36 +45,26 @@ export function MapScreen(): ReactElement {
         mapHeadingDeg={isHeadingUp ? (headingDeg ?? 0) : 0}
         isFollowing={isFollowing}
         editedPin={editedPin}
-        padding={{ ...insets, bottom: controlsBottom + TOUCH_TARGET.underWay }}
+        padding={{ ...insets, bottom: coveredHeight }}
         onPan={() => setIsFollowing(false)}
         onLongPress={(coordinate) => setEditedPin(pins.createDraftPin(coordinate))}
         onPinPress={setEditedPin}
       />
-      <View style={[styles.controls, sideInsets, { top: controlsTop, bottom: controlsBottom }]}>
-        <View style={styles.row}>
-          <SpeedCard />
-          <OrientationButton
-            isHeadingUp={isHeadingUp}
-            onPress={() => setIsHeadingUp(!isHeadingUp)}
-          />
-        </View>
-        <View style={styles.notices}>
-          {stoppedTrip && (
-            <TripStoppedNotice {...stoppedTrip} onClose={() => setStoppedTrip(null)} />
-          )}
-          <MapNotices isHeadingMissing={isHeadingUp && headingDeg === null} />
-        </View>
-        <View style={styles.row}>
-          <RecordControl onStop={(trip) => setStoppedTrip({ trip })} />
-          <RecenterButton isFollowing={isFollowing} onPress={() => setIsFollowing(true)} />
-        </View>
-      </View>
-      {editedPin && (
+      {editedPin ? (
         <PinSheet
           key={editedPin.id}
           pin={editedPin}
           topInset={controlsTop}
           onClose={() => setEditedPin(null)}
+        />
+      ) : (
+        <MapControls
+          isHeadingUp={isHeadingUp}
+          hasHeading={headingDeg !== null}
+          isFollowing={isFollowing}
+          onToggleOrientation={() => setIsHeadingUp(!isHeadingUp)}
+          onRecenter={() => setIsFollowing(true)}
+          style={{ ...sideInsets, top: controlsTop, bottom: controlsBottom }}
         />
       )}
       {/* Last, so that an alarm can be acknowledged while the pin sheet is open. */}
@@ -90,16 +80,6 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: { position: 'absolute', gap: SPACING.sm, pointerEvents: 'box-none' },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  // Under the top row rather than above the bottom one, where the map's legal label sits.
-  notices: { flex: 1, width: '100%', maxWidth: 420, gap: SPACING.sm, pointerEvents: 'box-none' },
   bannerSlot: { position: 'absolute' },
   banner: { marginBottom: SPACING.sm },
 });

@@ -54,6 +54,8 @@ export function RememberedModuleCard(): ReactElement {
     name: state.moduleName ?? 'Engine module',
     status: state.isLinkSilent ? ('silent' as const) : state.monitoringStatus,
   }));
+  // Without Bluetooth, the message under the card names the cause instead.
+  const isBluetoothOn = useStoreValue('scan', ({ bluetoothState }) => bluetoothState === 'on');
   const { icon, tone, label, hint } = APPEARANCE_BY_STATUS[status];
 
   return (
@@ -69,7 +71,7 @@ export function RememberedModuleCard(): ReactElement {
           </AppText>
         </View>
       </View>
-      {hint !== null && <AppText tone="secondary">{hint}</AppText>}
+      {hint !== null && isBluetoothOn && <AppText tone="secondary">{hint}</AppText>}
       <LinkStatistics />
       <ButtonRow
         buttons={[

@@ -44,6 +44,12 @@ export const TripRow = memo(function TripRow({
 }: TripRowProps): ReactElement {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A tap on a swiped row only closes it.
+  const isSwipedRef = useRef(false);
+
+  function openReplay(): void {
+    if (!isSwipedRef.current) router.navigate(`/trips/${trip.id}`);
+  }
 
   function runAction(actionName: string): void {
     swipeableRef.current?.close();
@@ -70,14 +76,21 @@ export const TripRow = memo(function TripRow({
   );
 
   return (
-    <Swipeable ref={swipeableRef} overshootRight={false} renderRightActions={renderActions}>
+    <Swipeable
+      ref={swipeableRef}
+      containerStyle={styles.row}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
+    >
       {/* The opaque panel is outside the pressable, so that its pressed state hides the actions. */}
       <Panel>
         <Touchable
           accessibilityHint="Opens the replay"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
-          onPress={() => router.navigate(`/trips/${trip.id}`)}
+          onPress={openReplay}
         >
           <TripSummary trip={trip} />
         </Touchable>
@@ -87,6 +100,7 @@ export const TripRow = memo(function TripRow({
 });
 
 const styles = StyleSheet.create({
+  row: { marginTop: SPACING.sm },
   actions: { flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.sm },
   action: {
     width: 76,

@@ -13,6 +13,7 @@ import { StateMessage } from '../../components/StateMessage';
 import type { Trip } from '../../domain/trips/trip';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import { SPACING } from '../../theme/metrics';
 import { RenameTripDialog } from './RenameTripDialog';
 import { TripRow } from './TripRow';
 
@@ -82,6 +83,7 @@ export function TripsScreen(): ReactElement {
             <Footnote>Swipe a trip to the left to rename or delete it.</Footnote>
           ) : null
         }
+        ListFooterComponentStyle={{ marginTop: SPACING.md }}
         contentContainerStyle={useContentStyle()}
       />
       {tripToRename && (

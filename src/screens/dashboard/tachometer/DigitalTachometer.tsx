@@ -52,30 +52,29 @@ export function DigitalTachometer({
   caption,
   tone,
 }: TachometerProps): ReactElement {
+  const fontSize = Math.min(width * 0.31, height * 0.5);
   return (
     <View style={{ width, height }}>
-      <View style={styles.readout}>
-        {caption !== null && (
+      {caption === null ? (
+        <View style={[styles.readout, styles.liveReadout]}>
+          <ValueText valueText={valueText} fontSize={fontSize} tone={tone} />
+        </View>
+      ) : (
+        <View style={styles.readout}>
+          <ValueText valueText={valueText} fontSize={fontSize / 2} />
           <AppText variant="caption" tone="secondary">
             {caption}
           </AppText>
-        )}
-        <View style={styles.value}>
-          <ValueText
-            valueText={valueText}
-            fontSize={Math.min(width * 0.31, height * 0.5)}
-            tone={tone}
-          />
         </View>
-      </View>
+      )}
       <SegmentBar height={Math.min(36, height * 0.16)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1, alignItems: 'flex-end' },
+  readout: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  liveReadout: { alignItems: 'flex-end' },
   bar: { gap: SPACING.xs },
   segments: { flexDirection: 'row', gap: 3 },
   segment: { flex: 1, borderRadius: 2 },

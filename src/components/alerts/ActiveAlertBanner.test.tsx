@@ -1,0 +1,127 @@
+import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  pressControl,
+  renderApp,
+  renderConnectedApp,
+  renderRoute,
+  runInAct,
+} from '../../../test/renderApp';
+import { armAtOrigin, sendFixesAt } from '../../../test/support/anchorActions';
+import { runEngine } from '../../../test/support/engineActions';
+import { savePin } from '../../../test/support/storageActions';
+import { sendRouteFixes } from '../../../test/support/tripActions';
+import type { TestApp } from '../../../test/TestApp';
+
+async function startDrift(app: TestApp) {
+  await runInAct(() => armAtOrigin(app));
+  await runInAct(() => sendFixesAt(app, 60, 2));
+}
+
+it.each([
+  '/',
+  '/map',
+  '/anchor',
+  '/trips',
+  '/settings',
+  '/module',
+  '/faults',
+  '/barometer',
+  '/trips/gone',
+  '/saved-data',
+  '/unknown',
+])('shows an alarm on %s', async (route) => {
+  const app = await renderConnectedApp(route);
+
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+
+  expect(screen.getByText('Engine overheating · 98 °C')).toBeOnTheScreen();
+});
+
+it('shows the most severe fault with a count of the others', async () => {
+  const app = await renderConnectedApp('/');
+
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98, voltage: 11, statusWord1: 1 }));
+
+  expect(screen.getByRole('button', { name: /Engine overheating/ })).toHaveTextContent(/\+2/);
+});
+
+it('converts the value of an open fault when the unit changes', async () => {
+  const app = await renderConnectedApp('/settings');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+
+  await pressControl('degrees Fahrenheit', 'radio');
+
+  expect(screen.getByText('Engine overheating · 208 °F')).toBeOnTheScreen();
+});
+
+it('keeps a critical fault that cleared before it was acknowledged', async () => {
+  const app = await renderConnectedApp('/');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+
+  await runInAct(() => runEngine(app, 11_000, { coolantC: 80 }));
+
+  expect(screen.getByText('Cleared · Tap to stop the sound')).toBeOnTheScreen();
+});
+
+it('opens Faults for an acknowledged fault', async () => {
+  const app = await renderConnectedApp('/');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+  await pressControl(/Engine overheating/);
+
+  await pressControl(/Engine overheating/);
+
+  expect(screen).toHavePathname('/faults');
+});
+
+it.each(['/', '/barometer'])('opens Anchor from %s for an anchor alarm', async (route) => {
+  const { app } = await renderApp(route);
+  await startDrift(app);
+
+  await pressControl(/Anchor dragging/);
+
+  expect(screen).toHavePathname('/anchor');
+});
+
+it('puts a sounding anchor alarm before an acknowledged fault', async () => {
+  const app = await renderConnectedApp('/');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+  await startDrift(app);
+
+  await pressControl(/Engine overheating/);
+
+  expect(screen.getByText('Anchor dragging')).toBeOnTheScreen();
+});
+
+it('reports a failed database write', async () => {
+  const { app } = await renderApp('/');
+  app.adapters.sqlDatabase.writeError = new Error('database or disk is full');
+
+  await runInAct(() => savePin(app));
+
+  expect(screen.getByText('Can’t save to this phone')).toBeOnTheScreen();
+});
+
+it('reports an interrupted trip, and opens it', async () => {
+  const { app } = await renderApp('/');
+  screen.unmount();
+  app.services.recording.startTrip();
+  await sendRouteFixes(app, 3);
+  await app.restartApp();
+  await renderRoute(app, '/');
+
+  await pressControl(/Trip recording was interrupted/);
+
+  expect(screen.getByText('Export CSV')).toBeOnTheScreen();
+});
+
+it('announces an alarm to screen readers once, although its value keeps rising', async () => {
+  const app = await renderConnectedApp('/');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 101 }));
+
+  expect(announce.mock.calls).toEqual([['Engine overheating · 98 °C. Tap to stop the sound']]);
+});

@@ -1,0 +1,110 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { armAtOrigin, getWatchState, sendFixesAt } from '../../../test/support/anchorActions';
+import { getCoordinateNorthOfOrigin, ORIGIN } from '../../../test/TestApp';
+
+async function renderArmedWatch() {
+  const { app, map } = await renderApp('/anchor');
+  await runInAct(() => armAtOrigin(app));
+  return { app, map };
+}
+
+it('cannot set the anchor before a fix', async () => {
+  await renderApp('/anchor');
+
+  expect(screen.getByRole('button', { name: 'Set anchor here' })).toBeDisabled();
+});
+
+it('draws a 40 m circle around the boat when the anchor is set', async () => {
+  const { app, map } = await renderApp('/anchor');
+  await runInAct(() => app.sendFix());
+
+  await pressControl('Set anchor here');
+
+  expect(map.getProps().circles.at(-1)).toMatchObject({ center: ORIGIN, radiusM: 40 });
+});
+
+it('measures from where the anchor is dragged to', async () => {
+  const { map } = await renderArmedWatch();
+
+  await runInAct(() => map.dragMarker('Anchor point', getCoordinateNorthOfOrigin(25)));
+
+  expect(screen.getByLabelText('To anchor, 25 meters')).toBeOnTheScreen();
+});
+
+it('changes the radius in steps of 5 m', async () => {
+  const { map } = await renderArmedWatch();
+
+  await pressControl('Increase radius');
+
+  expect(map.getProps().circles.at(-1).radiusM).toBe(45);
+});
+
+it('applies a dragged radius to the watch only on release', async () => {
+  const { app } = await renderArmedWatch();
+  const slider = screen.getByLabelText('Radius');
+  const getRadiusM = () => app.services.stores.anchorWatch.getState().radiusM;
+
+  fireEvent(slider, 'slidingStart', 40);
+  fireEvent(slider, 'valueChange', 10);
+  expect(getRadiusM()).toBe(40);
+  await runInAct(() => fireEvent(slider, 'slidingComplete', 80));
+
+  expect(getRadiusM()).toBe(80);
+});
+
+it('disables Silence while nothing sounds', async () => {
+  await renderArmedWatch();
+
+  expect(screen.getByRole('button', { name: 'Silence for 60 s' })).toBeDisabled();
+});
+
+it('counts the silence down', async () => {
+  const { app } = await renderArmedWatch();
+  await runInAct(() => sendFixesAt(app, 60, 2));
+
+  await pressControl('Silence for 60 s');
+  await runInAct(() => sendFixesAt(app, 60, 18));
+
+  expect(screen.getByText('Silenced · 42 s')).toBeOnTheScreen();
+});
+
+it('shows GPS lost without a live distance', async () => {
+  const { app } = await renderArmedWatch();
+
+  await runInAct(() => app.advanceTime(30_000));
+
+  expect(screen.getByRole('heading', { name: 'GPS lost' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('To anchor, no value')).toBeOnTheScreen();
+});
+
+it('says how far the boat went after an alarm ended by itself', async () => {
+  const { app } = await renderArmedWatch();
+  await runInAct(() => sendFixesAt(app, 70, 2));
+
+  await runInAct(() => sendFixesAt(app, 20));
+
+  expect(screen.getByText(/The boat went 70 m from the anchor/)).toBeOnTheScreen();
+});
+
+it('warns when a permission is revoked while armed', async () => {
+  const { app } = await renderArmedWatch();
+
+  app.adapters.permissions.setPermissions({ backgroundLocation: 'denied' });
+  await runInAct(() => app.advanceTime(6000));
+
+  expect(screen.getByText(/The watch is armed, but/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Keep armed', 'armed'],
+  ['Disarm alarm', 'off'],
+])('after "%s" in the disarm dialog is %s', async (answer, expectedState) => {
+  const { app } = await renderArmedWatch();
+
+  await pressControl('Disarm');
+  await pressControl(answer);
+
+  expect(getWatchState(app)).toBe(expectedState);
+});

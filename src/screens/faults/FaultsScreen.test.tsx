@@ -1,0 +1,61 @@
+import { screen } from 'expo-router/testing-library';
+
+import {
+  getSettings,
+  pressControl,
+  renderApp,
+  renderConnectedApp,
+  runInAct,
+} from '../../../test/renderApp';
+import { listFaultStates, runEngine } from '../../../test/support/engineActions';
+
+const ROUTE = '/faults';
+const CHECK_ENGINE_BIT = 1;
+
+it('has an empty state', async () => {
+  await renderApp(ROUTE);
+
+  expect(screen.getByText('No faults')).toBeOnTheScreen();
+});
+
+it('lists active faults before cleared ones', async () => {
+  const app = await renderConnectedApp(ROUTE);
+  await runInAct(() => app.sendDynamicFrame({ voltage: 11 }));
+
+  await runInAct(() => app.sendDynamicFrame({ voltage: 11, statusWord1: CHECK_ENGINE_BIT }));
+  await runInAct(() => runEngine(app, 3000, { voltage: 11 }));
+
+  const texts = screen
+    .getAllByText(/^(Active · 1|Cleared|VOLT-LOW|ENG-01)$/)
+    .map(({ props }) => props.children);
+  expect(texts).toEqual(['Active · 1', 'VOLT-LOW', 'Cleared', 'ENG-01']);
+});
+
+it('shows the peak, the severity, the code and both times of a fault', async () => {
+  const app = await renderConnectedApp(ROUTE);
+
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 101 }));
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 97 }));
+
+  expect(screen.getByRole('button', { name: /COOLANT-HIGH/ })).toHaveTextContent(
+    /Engine overheatingcriticalPeak 101 °C\..*COOLANT-HIGHFirst seen \d\d:\d\d · Last seen \d\d:\d\d/,
+  );
+});
+
+it('acknowledges a warning on a tap', async () => {
+  const app = await renderConnectedApp(ROUTE);
+  await runInAct(() => app.sendDynamicFrame({ statusWord1: CHECK_ENGINE_BIT }));
+
+  await pressControl(/ENG-01/);
+
+  expect(listFaultStates(app)).toEqual(['ENG-01 acknowledged']);
+});
+
+it('offers the 24 V preset for a high voltage above 20 V', async () => {
+  const app = await renderConnectedApp(ROUTE);
+  await runInAct(() => app.sendDynamicFrame({ voltage: 27.8 }));
+
+  await pressControl(/use 24 V limits/);
+
+  expect(getSettings(app)).toMatchObject({ voltLow: 23.6, voltHigh: 30 });
+});

@@ -1,0 +1,29 @@
+import { setUpChromium } from './setUpChromium';
+import { pressButton } from './userActions';
+
+const chromium = setUpChromium();
+
+async function openOverheatingApp() {
+  const app = await chromium.openApp();
+  await app.evaluate(({ simulator }) => simulator.setEngineValues({ coolantC: 98 }));
+  await app.advanceTime(500);
+  const isAlarmSounding = () =>
+    app.evaluate(({ adapters }) => adapters.alarmPlayer.isAlarmSounding);
+  return { ...app, isAlarmSounding };
+}
+
+it('shows the banner and sounds the alarm at 98 °C', async () => {
+  const { page, isAlarmSounding } = await openOverheatingApp();
+
+  await page.getByText('Engine overheating · 98 °C').waitFor();
+
+  expect(await isAlarmSounding()).toBe(true);
+});
+
+it('stops the sound when the banner is tapped', async () => {
+  const { page, isAlarmSounding } = await openOverheatingApp();
+
+  await pressButton(page, /Engine overheating/);
+
+  expect(await isAlarmSounding()).toBe(false);
+});

@@ -1,0 +1,35 @@
+import { text } from 'node:stream/consumers';
+
+import { setUpChromium } from './setUpChromium';
+import { openTab, pressButton, swipeLeft } from './userActions';
+
+const chromium = setUpChromium();
+
+it('records a trip, opens its replay and exports one row per point', async () => {
+  const { page, advanceTime } = await chromium.openApp({ route: '/map' });
+  await pressButton(page, 'Record trip');
+  await advanceTime(10_000);
+  await pressButton(page, 'Stop recording');
+  await openTab(page, 'Trips');
+  await pressButton(page, /Sunday morning trip/);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Export CSV'),
+  ]);
+
+  const [header, ...rows] = (await text(await download.createReadStream())).trimEnd().split('\n');
+  expect(download.suggestedFilename()).toBe('trip-20270110-0941.csv');
+  expect(header).toBe('timestamp,lat,lon,speed_kn,heading_deg,rpm,coolant_c,voltage_v,fuel_lph');
+  expect(rows).toHaveLength(10);
+});
+
+it('deletes a trip with a swipe and a confirmation', async () => {
+  const { page } = await chromium.openApp({ scenario: 'sampleHistory', route: '/trips' });
+
+  await swipeLeft(page, 'Morning run');
+  await page.getByText('Delete', { exact: true }).first().click();
+  await pressButton(page, 'Delete trip');
+
+  expect(await page.getByText('Morning run').count()).toBe(0);
+});

@@ -1,0 +1,107 @@
+import type { BrowserApp } from '../../e2e/openApp';
+import { pressButton } from '../../e2e/userActions';
+import type { ScreenState } from '../ScreenState';
+
+const route = '/anchor';
+const swinging = 'anchorSwinging';
+const DRAGGING_DURATION_MS = 25_000;
+
+function disarmWatch(app: BrowserApp): Promise<void> {
+  return app.evaluate(({ services }) => services.anchor.disarmAnchorWatch());
+}
+
+async function disarmAndPressArm(app: BrowserApp): Promise<void> {
+  await disarmWatch(app);
+  await pressButton(app.page, 'Arm');
+}
+
+export default [
+  { name: 'anchor-not-set', route, scenario: 'noModule' },
+  { name: 'anchor-waiting-for-fix', route, scenario: 'noModule', hasGpsSignal: false },
+  { name: 'anchor-set', route, scenario: swinging, prepare: disarmWatch },
+  { name: 'anchor-armed', route, scenario: swinging },
+  {
+    name: 'anchor-test-alarm',
+    route,
+    scenario: swinging,
+    prepare: ({ page }) => pressButton(page, 'Test alarm'),
+  },
+  {
+    name: 'anchor-dragging',
+    route,
+    scenario: 'anchorDragging',
+    prepare: (app) => app.advanceTime(DRAGGING_DURATION_MS),
+  },
+  {
+    name: 'anchor-silenced',
+    route,
+    scenario: 'anchorDragging',
+    prepare: async (app) => {
+      await app.advanceTime(DRAGGING_DURATION_MS);
+      await pressButton(app.page, 'Silence for 60 s');
+      await app.advanceTime(18_000);
+    },
+  },
+  {
+    name: 'anchor-gps-lost',
+    route,
+    scenario: 'anchorGpsLoss',
+    prepare: (app) => app.advanceTime(35_000),
+  },
+  {
+    name: 'anchor-alarm-ended',
+    route,
+    scenario: swinging,
+    prepare: async (app) => {
+      await app.evaluate(({ services }) => services.anchor.setRadius(10));
+      await app.advanceTime(70_000);
+      await app.evaluate(({ services }) => services.anchor.setRadius(40));
+      await app.advanceTime(2000);
+    },
+  },
+  {
+    name: 'anchor-disarm',
+    route,
+    scenario: swinging,
+    prepare: ({ page }) => pressButton(page, 'Disarm'),
+  },
+  { name: 'anchor-location-denied', route, scenario: 'permissionDenied' },
+  {
+    name: 'anchor-approximate-location',
+    route,
+    scenario: 'noModule',
+    hasGpsSignal: false,
+    permissions: { isLocationPrecise: false },
+  },
+  {
+    name: 'anchor-background-denied',
+    route,
+    scenario: swinging,
+    permissions: { backgroundLocation: 'denied' },
+  },
+  {
+    name: 'anchor-notifications-denied',
+    route,
+    scenario: swinging,
+    permissions: { notifications: 'denied' },
+  },
+  {
+    name: 'anchor-low-battery',
+    route,
+    scenario: swinging,
+    prepare: async (app) => {
+      await app.evaluate(
+        ({ adapters }) => (adapters.phoneBattery.status = { levelPct: 22, isCharging: false }),
+      );
+      await disarmAndPressArm(app);
+    },
+  },
+  {
+    name: 'anchor-exact-alarm-offer',
+    route,
+    scenario: swinging,
+    deviceProfile: { hasExactAlarmSetting: true },
+    prepare: disarmAndPressArm,
+  },
+  { name: 'anchor-no-imagery', route, scenario: swinging, deviceProfile: { mapProvider: null } },
+] satisfies ScreenState[];

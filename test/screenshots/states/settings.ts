@@ -1,0 +1,39 @@
+import { pressButton } from '../../e2e/userActions';
+import { scrollToText } from '../preparation';
+import type { ScreenState } from '../ScreenState';
+
+const route = '/settings';
+
+export default [
+  { name: 'settings-units', route, scenario: 'noModule' },
+  {
+    name: 'settings-alarm',
+    route,
+    scenario: 'noModule',
+    prepare: (app) => scrollToText(app, 'Alarm'),
+  },
+  {
+    name: 'settings-permissions',
+    route,
+    scenario: 'noModule',
+    deviceProfile: { hasExactAlarmSetting: true, requiresMotionPermission: false },
+    permissions: { bluetooth: 'requestable', backgroundLocation: 'denied' },
+    prepare: (app) => scrollToText(app, 'Permissions'),
+  },
+  {
+    name: 'settings-delete-all',
+    route,
+    scenario: 'anchorSwinging',
+    prepare: ({ page }) => pressButton(page, 'Delete all data'),
+  },
+  {
+    name: 'settings-deleted',
+    route,
+    scenario: 'noModule',
+    prepare: async (app) => {
+      await pressButton(app.page, 'Delete all data');
+      await pressButton(app.page, 'Delete everything');
+      await scrollToText(app, 'All data deleted');
+    },
+  },
+] satisfies ScreenState[];
