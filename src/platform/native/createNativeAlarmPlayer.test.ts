@@ -48,7 +48,10 @@ function createHarness() {
   return { alarmPlayer, players, statusListener };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
 
 it('enables playback in the background and in silent mode, without audio focus', () => {
   createHarness();
@@ -106,10 +109,40 @@ it('is not playing after stopLoop', () => {
 it('is not playing while the OS has paused playback', () => {
   const { alarmPlayer, players } = createHarness();
   alarmPlayer.playLoop('siren', 1);
+  players[0].emitStatus(true);
 
   players[0].emitStatus(false);
 
   expect(alarmPlayer.isPlaying()).toBe(false);
+});
+
+it('counts a player that is still loading as playing', () => {
+  const { alarmPlayer, players } = createHarness();
+  alarmPlayer.playLoop('siren', 1);
+
+  players[0].emitStatus(false);
+
+  expect(alarmPlayer.isPlaying()).toBe(true);
+});
+
+it('is not playing after 2 s without a playing status', () => {
+  const { alarmPlayer } = createHarness();
+  alarmPlayer.playLoop('siren', 1);
+
+  jest.advanceTimersByTime(2000);
+
+  expect(alarmPlayer.isPlaying()).toBe(false);
+});
+
+it('answers isPlaying without reading the native player', () => {
+  const { alarmPlayer, players } = createHarness();
+  alarmPlayer.playLoop('siren', 1);
+  const readPlaying = jest.fn();
+  Object.defineProperty(players[0], 'playing', { get: readPlaying });
+
+  alarmPlayer.isPlaying();
+
+  expect(readPlaying).not.toHaveBeenCalled();
 });
 
 it('resumes the same player after a pause by the OS', () => {
@@ -122,14 +155,55 @@ it('resumes the same player after a pause by the OS', () => {
   expect(players).toMatchObject([{ playing: true }]);
 });
 
-it('replaces a player that has failed', () => {
-  const { alarmPlayer, players } = createHarness();
-  alarmPlayer.playLoop('siren', 1);
-  players[0].emitStatus(false, 'Source error');
+describe('after a load failure', () => {
+  const expectedMessage = 'Playback failed: loop=siren, error=Source error';
 
-  alarmPlayer.playLoop('siren', 1);
+  function createFailedHarness() {
+    const harness = createHarness();
+    harness.alarmPlayer.playLoop('siren', 1);
+    harness.players[0].emitStatus(false, 'Source error');
+    return harness;
+  }
 
-  expect(players).toMatchObject([{ isReleased: true }, { playing: true }]);
+  function createReloadingHarness() {
+    const harness = createFailedHarness();
+    jest.advanceTimersByTime(1000);
+    expect(() => harness.alarmPlayer.playLoop('siren', 1)).toThrow(expectedMessage);
+    return harness;
+  }
+
+  it('throws without creating a player during the first second', () => {
+    const { alarmPlayer, players } = createFailedHarness();
+
+    expect(() => alarmPlayer.playLoop('siren', 1)).toThrow(expectedMessage);
+    expect(players).toHaveLength(1);
+  });
+
+  it('replaces the player after 1 s', () => {
+    const { players } = createReloadingHarness();
+
+    expect(players).toMatchObject([{ isReleased: true }, { playing: true }]);
+  });
+
+  it('is not playing while the replacement loads', () => {
+    expect(createReloadingHarness().alarmPlayer.isPlaying()).toBe(false);
+  });
+
+  it('is playing once the replacement reports playback', () => {
+    const { alarmPlayer, players } = createReloadingHarness();
+
+    players[1].emitStatus(true);
+
+    expect(alarmPlayer.isPlaying()).toBe(true);
+  });
+
+  it('starts a different loop at once', () => {
+    const { alarmPlayer } = createFailedHarness();
+
+    alarmPlayer.playLoop('gpsLost', 1);
+
+    expect(alarmPlayer.isPlaying()).toBe(true);
+  });
 });
 
 it('throws when the OS refuses playback', () => {
