@@ -8,12 +8,41 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
 
 it('repeats the alarm pattern', () => {
   createNativeVibrator().startVibration();
 
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+});
+
+it.each([
+  { elapsedMs: 2999, expectedCallCount: 1 },
+  { elapsedMs: 3000, expectedCallCount: 2 },
+])(
+  'has started the pattern $expectedCallCount times after a second call at $elapsedMs ms',
+  ({ elapsedMs, expectedCallCount }) => {
+    const vibrator = createNativeVibrator();
+    vibrator.startVibration();
+    jest.advanceTimersByTime(elapsedMs);
+
+    vibrator.startVibration();
+
+    expect(Vibration.vibrate).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
+
+it('starts the pattern at once after stopVibration', () => {
+  const vibrator = createNativeVibrator();
+  vibrator.startVibration();
+  vibrator.stopVibration();
+
+  vibrator.startVibration();
+
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(2);
 });
 
 it('cancels the pattern on stopVibration', () => {
