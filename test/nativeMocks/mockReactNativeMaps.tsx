@@ -7,6 +7,8 @@ export const recordCameraCommand = jest.fn();
 export const recordMarkerRedraw = jest.fn();
 /** Receives the kind and `zIndex` of each child as it is added to the native map. */
 export const recordFeatureMount = jest.fn();
+/** Receives the kind and `zIndex` of each child as it renders. */
+export const recordFeatureRender = jest.fn();
 
 function createFeatureClass(kind: string) {
   return class MockFeature extends Component<MockProps> {
@@ -17,6 +19,7 @@ function createFeatureClass(kind: string) {
     }
 
     override render(): ReactNode {
+      recordFeatureRender(kind, this.props.zIndex);
       return createElement(kind, { ...this.props, testID: kind });
     }
   };

@@ -5,6 +5,7 @@ import {
   mockReactNativeMaps,
   recordCameraCommand,
   recordFeatureMount,
+  recordFeatureRender,
   recordMarkerRedraw,
 } from '../../../../test/nativeMocks/mockReactNativeMaps';
 import { describeOnPlatform } from '../../../../test/nativeMocks/phonePlatform';
@@ -234,6 +235,23 @@ describe('markers', () => {
     fireEvent.press(screen.getByTestId('marker'));
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('renders only the marker whose object changed', () => {
+    const pin = { ...BOAT, id: 'pin' };
+    renderReadyMap({ markers: [pin, BOAT] });
+
+    updateMap({ markers: [pin, { ...BOAT, coordinate: { lat: 51, lon: -4 } }] });
+
+    expect(recordFeatureRender.mock.calls).toEqual([['marker', 1]]);
+  });
+
+  it('does not render an upright marker when the map turns', () => {
+    renderReadyMap({ markers: [BOAT] });
+
+    updateMap({ camera: HEADING_UP, markers: [BOAT] });
+
+    expect(recordFeatureRender).not.toHaveBeenCalled();
   });
 
   it('stays upright on a rotated map without a heading', () => {

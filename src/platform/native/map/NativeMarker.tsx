@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { type MapMarker as ReactNativeMarker, Marker } from 'react-native-maps';
 
@@ -17,7 +17,11 @@ interface NativeMarkerProps {
  * Google Maps draws a bitmap of the content, and rotates it with the map if the marker is `flat`.
  * Apple Maps shows the live view, centered and upright, and ignores `anchor`, `flat` and `rotation`.
  */
-export function NativeMarker({ marker, mapHeadingDeg, zIndex }: NativeMarkerProps): ReactElement {
+export const NativeMarker = memo(function NativeMarker({
+  marker,
+  mapHeadingDeg,
+  zIndex,
+}: NativeMarkerProps): ReactElement {
   const { contentKey, width, height, headingDeg, onPress, onDragEnd } = marker;
   const markerRef = useRef<ReactNativeMarker>(null);
 
@@ -56,7 +60,7 @@ export function NativeMarker({ marker, mapHeadingDeg, zIndex }: NativeMarkerProp
       </View>
     </Marker>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -86,7 +86,12 @@ export function renderMapFeatures(
     ...markers.map((marker) => ({
       id: `marker:${marker.id}`,
       renderFeature: (zIndex: number) => (
-        <NativeMarker marker={marker} mapHeadingDeg={mapHeadingDeg} zIndex={zIndex} />
+        <NativeMarker
+          marker={marker}
+          // An upright marker ignores the map's heading, so a turn must not re-render it.
+          mapHeadingDeg={marker.headingDeg === undefined ? 0 : mapHeadingDeg}
+          zIndex={zIndex}
+        />
       ),
     })),
     ...circles.map(createCircleFeature),
