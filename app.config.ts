@@ -57,7 +57,8 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedCapabilities.ts',
     './plugins/withoutAndroidDataTransfer.ts',
     './plugins/withoutIosDatabaseBackup.ts',
-    'expo-router',
+    // The sitemap is a developer screen that `telltale://_sitemap` would open in a release.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {
