@@ -6,6 +6,7 @@ import type { Settings } from '../src/domain/settings/settings';
 import type { DeviceProfile } from '../src/platform/DeviceProfile';
 import type { PermissionSnapshot } from '../src/platform/Permissions';
 import { AppProviders } from '../src/shell/AppProviders';
+import { TAB_ROLE } from '../src/shell/TabBar';
 import { createFakeAdapters, type FakeAdapters } from './fakes/createFakeAdapters';
 import { DEVICE_PROFILES } from './fakes/deviceProfiles';
 import { createFakeMap, type FakeMap } from './fakes/FakeMapView';
@@ -58,10 +59,18 @@ export async function renderApp(
 
 export async function pressControl(
   name: string | RegExp,
-  role: 'button' | 'radio' | 'switch' | 'tab' = 'button',
+  role: 'button' | 'radio' | 'switch' = 'button',
 ): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await runInAct(() => undefined);
+}
+
+export function getTab(name: string) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
+export function openTab(name: string): Promise<void> {
+  return runInAct(() => fireEvent.press(getTab(name)));
 }
 
 export function typeText(label: string, text: string): void {
@@ -83,4 +92,9 @@ export function renderAppWithPermissions(route: string, permissions: Partial<Per
 
 export function getSettings(app: TestApp): Settings {
   return app.services.stores.settings.getState();
+}
+
+/** The native view inside the accessible control. */
+export function getSlider(label: string) {
+  return screen.getByTestId(label, { includeHiddenElements: true });
 }

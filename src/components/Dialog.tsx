@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { type ButtonProps, ButtonRow } from './Button';
 import { Panel } from './Panel';
 
-export interface DialogProps {
+interface DialogProps {
   title: string;
   body?: string;
   confirmButton: ButtonProps;

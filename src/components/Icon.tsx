@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 
 import { usePalette } from '../hooks/usePalette';
 import { getToneColor, type Tone } from '../theme/palettes';
@@ -15,7 +15,12 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning for screen readers. */
-export function Icon({ name, size = 20, tone = 'secondary', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'secondary',
+  color,
+}: IconProps): ReactElement {
   const toneColor = getToneColor(usePalette(), tone);
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? toneColor} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MISSING_VALUE_TEXT } from '../domain/units/formatValue';
@@ -12,6 +12,25 @@ interface ValueTextProps {
   fontSize: number;
   tone?: Tone;
 }
+
+const UnitText = memo(function UnitText({
+  symbol,
+  fontSize,
+}: {
+  symbol: string;
+  fontSize: number;
+}): ReactElement {
+  return (
+    <AppText
+      allowFontScaling={false}
+      variant="control"
+      tone="secondary"
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
+    >
+      {symbol}
+    </AppText>
+  );
+});
 
 /** An instrument's number with its unit. Its container sets its size, so it ignores text scaling. */
 export function ValueText({
@@ -31,16 +50,7 @@ export function ValueText({
       >
         {valueText}
       </AppText>
-      {unitSymbol !== undefined && (
-        <AppText
-          allowFontScaling={false}
-          variant="control"
-          tone="secondary"
-          style={{ fontSize: unitFontSize, lineHeight: Math.round(unitFontSize * 1.25) }}
-        >
-          {unitSymbol}
-        </AppText>
-      )}
+      {unitSymbol !== undefined && <UnitText symbol={unitSymbol} fontSize={unitFontSize} />}
     </View>
   );
 }

@@ -7,6 +7,8 @@ export interface DeviceProfile {
   requiresForegroundService: boolean;
   /** Android 12 and later: scheduled notifications are punctual only with the exact-alarm setting. */
   hasExactAlarmSetting: boolean;
+  /** Before Android 12: a BLE scan finds nothing while the phone's location is switched off. */
+  requiresLocationForScan: boolean;
   /** iOS: the barometer needs the motion permission. */
   requiresMotionPermission: boolean;
 }

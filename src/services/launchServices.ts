@@ -38,7 +38,7 @@ async function resumeMonitoring(
     ticker.runTick();
   });
   services.anchor.resumeWatch();
-  services.module.reconnectModule();
+  services.module.resumeMonitoring();
 
   // These act on the restored state; started earlier, they would cancel a running watch's support.
   startBackgroundLocation(context);

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -19,6 +19,8 @@ export const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'settings', label: 'Settings', icon: 'cog-outline' },
 ];
 
+/** iOS has no trait for the role `tab`, so VoiceOver would announce no role at all. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const RAIL_WIDTH = 76;
 
 /** A bar along the bottom, or a rail on the left in landscape. A dot marks a running activity. */
@@ -52,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={activity ? `${label}, ${activity.label}` : label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}

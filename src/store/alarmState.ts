@@ -1,7 +1,7 @@
 export interface AlarmState {
   isTestPlaying: boolean;
-  /** An audible loop should be playing, but the OS refused it. */
-  hasPlaybackFailed: boolean;
+  /** The OS refused to play the alarm, or it has gone unanswered, as it would at media volume 0. */
+  mayBeInaudible: boolean;
 }
 
-export const INITIAL_ALARM_STATE: AlarmState = { isTestPlaying: false, hasPlaybackFailed: false };
+export const INITIAL_ALARM_STATE: AlarmState = { isTestPlaying: false, mayBeInaudible: false };

@@ -15,7 +15,7 @@ export interface Palette {
   criticalColor: string;
   criticalFillColor: string;
   onCriticalFillTextColor: string;
-  /** Dims the screen behind a dialog or sheet. */
+  /** Dims the screen behind a dialog. */
   scrimColor: string;
 }
 

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import {
   launchPhoneApp,
+  openTab,
   pressControl,
   renderApp,
   renderConnectedApp,
@@ -121,9 +122,9 @@ describe('5. Temperature units', () => {
     const app = await renderConnectedApp('/');
     await runInAct(() => app.sendDynamicFrame({ coolantC: 80 }));
 
-    await pressControl('Settings', 'tab');
+    await openTab('Settings');
     await pressControl('degrees Fahrenheit', 'radio');
-    await pressControl('Dashboard', 'tab');
+    await openTab('Dashboard');
 
     expect(screen.getByLabelText(/^Coolant,/)).toHaveTextContent(/176°F$/);
   });

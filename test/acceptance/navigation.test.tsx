@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressControl, renderApp, runInAct, typeText } from '../renderApp';
+import { getSlider, openTab, pressControl, renderApp, runInAct, typeText } from '../renderApp';
 import { countRows } from '../support/storageActions';
 import { sendRouteFixes } from '../support/tripActions';
 import { ORIGIN } from '../TestApp';
@@ -49,7 +49,7 @@ async function renderReplayOfTenPoints() {
   await pressControl('Record trip');
   await runInAct(() => sendRouteFixes(app, 10));
   await pressControl('Stop recording');
-  await pressControl('Trips', 'tab');
+  await openTab('Trips');
   await pressControl(/ trip$/);
   return { app, map };
 }
@@ -65,7 +65,7 @@ describe('8. Trail round trip', () => {
   it('spans the 9 s of the trip with the scrubber', async () => {
     await renderReplayOfTenPoints();
 
-    expect(screen.getByLabelText('Position in the trip').props).toMatchObject({
+    expect(getSlider('Position in the trip').props).toMatchObject({
       minimumValue: 0,
       maximumValue: 9,
     });

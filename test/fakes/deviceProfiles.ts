@@ -6,6 +6,7 @@ export const DEVICE_PROFILES: Record<'ios' | 'android', DeviceProfile> = {
     mapProvider: 'Apple',
     requiresForegroundService: false,
     hasExactAlarmSetting: false,
+    requiresLocationForScan: false,
     requiresMotionPermission: true,
   },
   android: {
@@ -13,6 +14,7 @@ export const DEVICE_PROFILES: Record<'ios' | 'android', DeviceProfile> = {
     mapProvider: 'Google',
     requiresForegroundService: true,
     hasExactAlarmSetting: true,
+    requiresLocationForScan: false,
     requiresMotionPermission: false,
   },
 };

@@ -1,10 +1,7 @@
 import type { AppOptions, BrowserApp } from '../e2e/openApp';
 
 /** One state of a screen. Each file in states/ exports a list of them as its default. */
-export interface ScreenState extends Omit<
-  AppOptions,
-  'theme' | 'viewport' | 'deviceScaleFactor' | 'textScale'
-> {
+export interface ScreenState extends Omit<AppOptions, 'theme' | 'viewport' | 'deviceScaleFactor'> {
   /** The start of the file name, for example `dashboard-overheat`. */
   name: string;
   /** Brings the opened app into the state. */

@@ -8,6 +8,7 @@ import { launchChromium } from '../e2e/launchChromium';
 import { openApp } from '../e2e/openApp';
 import { startPreviewServer } from '../e2e/previewServer';
 import { parseArguments, type Variant } from './parseArguments';
+import { scaleText } from './scaleText';
 import type { ScreenState } from './ScreenState';
 
 const STATES_DIRECTORY = path.join(__dirname, 'states');
@@ -52,7 +53,7 @@ async function captureState(
   browser: Browser,
   origin: string,
   { name, prepare, ...stateOptions }: ScreenState,
-  { fileSuffix, ...variantOptions }: Variant,
+  { fileSuffix, textScale, ...variantOptions }: Variant,
 ): Promise<void> {
   const app = await openApp(browser, origin, {
     ...stateOptions,
@@ -62,6 +63,10 @@ async function captureState(
   try {
     await prepare?.(app);
     await waitUntilStill(app.page);
+    if (textScale !== 1) {
+      await scaleText(app.page, textScale);
+      await waitUntilStill(app.page);
+    }
     const filePath = path.join(OUTPUT_DIRECTORY, `${name}${fileSuffix}.png`);
     await app.page.screenshot({ path: filePath, animations: 'disabled' });
     console.log(path.relative(process.cwd(), filePath));

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -15,20 +15,17 @@ import { Touchable } from '../Touchable';
 import type { Alert } from './alerts';
 import { useActiveAlert } from './useActiveAlert';
 
-function handleAlertPress(alert: Alert, { faults, trips }: Services): void {
-  switch (alert.source) {
-    case 'fault':
-      return alert.isSounding ? faults.acknowledgeFault(alert.id) : router.navigate('/faults');
-    case 'anchor':
-      // The tabs are the root of the stack, so close any screen above them first.
-      if (router.canDismiss()) router.dismissAll();
-      return router.navigate('/anchor');
-    case 'storage':
-      return router.navigate('/saved-data');
-    case 'trip':
-      trips.dismissInterruptionNotice(alert.id);
-      return router.navigate(`/trips/${alert.id}`);
-  }
+function getAlertRoute({ source, id }: Alert): string {
+  return { fault: '/faults', anchor: '/anchor', storage: '/saved-data', trip: `/trips/${id}` }[
+    source
+  ];
+}
+
+function openAlert(alert: Alert, { trips }: Services): void {
+  if (alert.source === 'trip') trips.dismissInterruptionNotice(alert.id);
+  // Anchor is a tab, and the tabs are the root of the stack.
+  if (alert.source === 'anchor' && router.canDismiss()) router.dismissAll();
+  router.navigate(getAlertRoute(alert));
 }
 
 interface AlertBannerProps {
@@ -46,11 +43,14 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
   const iconTone = alert.isSounding ? 'onCriticalFill' : tone;
   const textTone = alert.isSounding ? 'onCriticalFill' : 'primary';
   const isAcknowledgeable = alert.isSounding && alert.source === 'fault';
+  const leadsElsewhere = usePathname() !== getAlertRoute(alert);
   const otherText = otherCount > 0 ? `. ${otherCount} more` : '';
   return (
     <Touchable
       aria-label={`${alert.title}. ${alert.body}${otherText}`}
-      onPress={() => handleAlertPress(alert, services)}
+      onPress={() =>
+        isAcknowledgeable ? services.faults.acknowledgeFault(alert.id) : openAlert(alert, services)
+      }
       style={[
         styles.banner,
         panelStyle,
@@ -60,10 +60,10 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
     >
       <Icon name={icon} size={28} tone={iconTone} />
       <View style={styles.text}>
-        <AppText variant="heading" tone={textTone} numberOfLines={2}>
+        <AppText variant="heading" tone={textTone}>
           {alert.title}
         </AppText>
-        <AppText variant="caption" tone={textTone} numberOfLines={2}>
+        <AppText variant="caption" tone={textTone} numberOfLines={3}>
           {alert.body}
         </AppText>
       </View>
@@ -74,7 +74,9 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
           </AppText>
         </View>
       )}
-      <Icon name={isAcknowledgeable ? 'volume-off' : 'chevron-right'} size={24} tone={iconTone} />
+      {(isAcknowledgeable || leadsElsewhere) && (
+        <Icon name={isAcknowledgeable ? 'volume-off' : 'chevron-right'} size={24} tone={iconTone} />
+      )}
     </Touchable>
   );
 }

@@ -61,7 +61,7 @@ export function getStorageAlert(storage: StorageState): Alert | null {
   const isFailing = storage.isDatabaseWriteFailing || storage.isKeyValueWriteFailing;
   if (storage.databaseStatus === 'opening' || (!isUnavailable && !isFailing)) return null;
   const title = isUnavailable ? 'Saved data unavailable' : 'Can’t save to this phone';
-  const body = 'Alarms still work. Tap for details.';
+  const body = 'Live engine data and alarms still work.';
   return { source: 'storage', id: title, severity: 'warning', isSounding: false, title, body };
 }
 

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   bottomPanel: {
-    maxHeight: '72%',
+    maxHeight: '78%',
     marginTop: -RADIUS.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

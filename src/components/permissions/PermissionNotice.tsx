@@ -5,8 +5,10 @@ import type { Message } from '../Message';
 import { Notice } from '../Notice';
 import { usePermissionMessage } from './usePermissionMessage';
 
-/** `title` and `body` replace the general explanation with what the problem means on this screen. */
-interface PermissionNoticeProps extends Partial<Pick<Message, 'title' | 'body' | 'tone'>> {
+/** The optional fields replace the general message with what the problem means on this screen. */
+interface PermissionNoticeProps extends Partial<
+  Pick<Message, 'title' | 'body' | 'tone' | 'action'>
+> {
   problem: PermissionProblem;
 }
 

@@ -3,6 +3,7 @@ import type { EngineFrame } from './frames';
 
 /** A value older than this is stale, and a module without a valid engine frame for longer is lost. */
 export const FRAME_TIMEOUT_MS = 5000;
+const STARTUP_DURATION_MS = 2000;
 
 /** The live values of one engine; null where there is none. */
 export interface EngineSample {
@@ -32,8 +33,8 @@ export interface EngineState {
   /** The start of the current run of frames; a gap over `FRAME_TIMEOUT_MS` starts a new run. */
   dataStartedAtMs: number;
   lastFrameAtMs: number;
-  /** True if the latest PGN 127489 had no voltage; false before the first one, which may have. */
-  usesBatteryVoltage: boolean;
+  /** Whether the latest PGN 127489 had a voltage; null before the first one. */
+  hasOwnVoltage: boolean | null;
 }
 
 export function isStale(receivedAtMs: number, nowMs: number): boolean {
@@ -64,10 +65,20 @@ export function applyEngineFrame(
     readings: engine?.readings ?? {},
     dataStartedAtMs: isSameRun ? engine.dataStartedAtMs : nowMs,
     lastFrameAtMs: nowMs,
-    usesBatteryVoltage:
-      frame.type === 'dynamic' ? frame.voltage === null : (engine?.usesBatteryVoltage ?? false),
+    hasOwnVoltage:
+      frame.type === 'dynamic' ? frame.voltage !== null : (engine?.hasOwnVoltage ?? null),
   };
   return recordReadings(updatedEngine, frame, nowMs);
+}
+
+/** True until each PGN that the engine sends has had time to arrive. */
+export function isStartingUp(engine: EngineState, nowMs: number): boolean {
+  return getElapsedMs(engine.dataStartedAtMs, nowMs) < STARTUP_DURATION_MS;
+}
+
+/** Battery status may describe another bank, so it only fills in for a missing engine voltage. */
+export function needsBatteryVoltage(engine: EngineState, nowMs: number): boolean {
+  return engine.hasOwnVoltage === null ? !isStartingUp(engine, nowMs) : !engine.hasOwnVoltage;
 }
 
 export function getLiveValue(

@@ -1,7 +1,6 @@
-import { type EngineState, getLiveValue } from '../engine/engineState';
+import { type EngineState, getLiveValue, isStartingUp } from '../engine/engineState';
 import type { DynamicFrame } from '../engine/frames';
 import type { Settings } from '../settings/settings';
-import { getElapsedMs } from '../time/elapsedTime';
 import { type FaultCode, MODULE_FAULT_CODES, type ModuleFaultCode } from './faultCatalog';
 
 /** What one frame says about one fault code. A code that the frame cannot judge has none. */
@@ -17,8 +16,6 @@ type Thresholds = Pick<Settings, 'coolantWarnC' | 'voltLow' | 'voltHigh'>;
 /** Low oil pressure and no water flow are normal on a stopped or cranking engine. */
 const RUNNING_ONLY_CODES: ModuleFaultCode[] = ['ENG-03', 'ENG-08'];
 const MINIMUM_RUNNING_RPM = 400;
-/** Time for the first rpm value to arrive after an engine starts sending. */
-const STARTUP_DURATION_MS = 2000;
 const STATUS_WORD_BIT_COUNT = 16;
 
 export function detectThresholdFaults(
@@ -49,7 +46,6 @@ export function detectModuleFaults(
 ): FaultObservation[] {
   const rpm = getLiveValue(engine, 'rpm', nowMs);
   const isStopped = rpm !== null && rpm < MINIMUM_RUNNING_RPM;
-  const isStartingUp = getElapsedMs(engine.dataStartedAtMs, nowMs) < STARTUP_DURATION_MS;
 
   return MODULE_FAULT_CODES.flatMap((code, bitIndex) => {
     const statusWord = bitIndex < STATUS_WORD_BIT_COUNT ? frame.statusWord1 : frame.statusWord2;
@@ -58,7 +54,7 @@ export function detectModuleFaults(
     if (isBitSet && RUNNING_ONLY_CODES.includes(code)) {
       if (isStopped) return { code, isPresent: false, value: null };
       // No observation: the bit raises nothing yet, and a fault from before a dropout stays open.
-      if (isStartingUp) return [];
+      if (isStartingUp(engine, nowMs)) return [];
     }
     return { code, isPresent: isBitSet, value: null };
   });

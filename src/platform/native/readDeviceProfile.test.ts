@@ -20,6 +20,7 @@ describeOnPlatform('ios', () => {
       mapProvider: 'Apple',
       requiresForegroundService: false,
       hasExactAlarmSetting: false,
+      requiresLocationForScan: false,
       requiresMotionPermission: true,
     });
   });
@@ -35,6 +36,7 @@ describeOnPlatform('android', () => {
       mapProvider: 'Google',
       requiresForegroundService: true,
       hasExactAlarmSetting: true,
+      requiresLocationForScan: false,
       requiresMotionPermission: false,
     });
   });

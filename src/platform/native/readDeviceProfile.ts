@@ -15,6 +15,7 @@ export function readDeviceProfile(): DeviceProfile {
     mapProvider: getMapProvider(),
     requiresForegroundService: Platform.OS === 'android',
     hasExactAlarmSetting: isAndroid12OrLater(),
+    requiresLocationForScan: Platform.OS === 'android' && !isAndroid12OrLater(),
     requiresMotionPermission: Platform.OS === 'ios',
   };
 }

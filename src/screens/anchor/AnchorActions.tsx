@@ -2,26 +2,42 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { usePermissionMessage } from '../../components/permissions/usePermissionMessage';
 import { useTestAlarmButton } from '../../components/useTestAlarmButton';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
+import {
+  getBackgroundLocationProblem,
+  getLocationProblem,
+  type PermissionProblem,
+} from '../../store/permissionState';
 import { getCurrentFix } from '../../store/positionState';
 import { ArmButton } from './ArmButton';
 import { SilenceButton } from './SilenceButton';
 
+/** Takes the place of the main button that `problem` blocks, so that the fix is always in view. */
+function ResolveProblemButton({ problem }: { problem: PermissionProblem }): ReactElement {
+  return <Button {...usePermissionMessage(problem).action} variant="primary" size="underWay" />;
+}
+
 function NotSetActions(): ReactElement {
   const { anchor } = useServices();
+  const problem = useStoreValue('permissions', getLocationProblem);
   const hasFix = useStoreValue('position', (state) => getCurrentFix(state) !== null);
   return (
     <>
-      <Button
-        label="Set anchor here"
-        icon="anchor"
-        variant="primary"
-        size="underWay"
-        isDisabled={!hasFix}
-        onPress={() => anchor.setAnchorAtBoat()}
-      />
+      {problem ? (
+        <ResolveProblemButton problem={problem} />
+      ) : (
+        <Button
+          label="Set anchor here"
+          icon="anchor"
+          variant="primary"
+          size="underWay"
+          isDisabled={!hasFix}
+          onPress={() => anchor.setAnchorAtBoat()}
+        />
+      )}
       <Button {...useTestAlarmButton()} />
     </>
   );
@@ -29,9 +45,10 @@ function NotSetActions(): ReactElement {
 
 function SetActions(): ReactElement {
   const { anchor } = useServices();
+  const problem = useStoreValue('permissions', getBackgroundLocationProblem);
   return (
     <>
-      <ArmButton />
+      {problem ? <ResolveProblemButton problem={problem} /> : <ArmButton />}
       <ButtonRow
         buttons={[
           useTestAlarmButton(),

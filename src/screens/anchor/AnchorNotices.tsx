@@ -36,7 +36,8 @@ export function AnchorNotices(): ReactElement {
           body={MEDIA_VOLUME_REMINDER}
         />
       )}
-      {showsProblem && !isArmed && <PermissionNotice problem={problem} />}
+      {/* Until the watch is armed, the main button under the notices is this one's action. */}
+      {showsProblem && !isArmed && <PermissionNotice problem={problem} action={undefined} />}
       {showsProblem && isArmed && (
         <PermissionNotice
           problem={problem}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { getSlider, pressControl, renderApp, runInAct } from '../../../test/renderApp';
 import { armAtOrigin, getWatchState, sendFixesAt } from '../../../test/support/anchorActions';
 import { getCoordinateNorthOfOrigin, ORIGIN } from '../../../test/TestApp';
 
@@ -43,7 +43,7 @@ it('changes the radius in steps of 5 m', async () => {
 
 it('applies a dragged radius to the watch only on release', async () => {
   const { app } = await renderArmedWatch();
-  const slider = screen.getByLabelText('Radius');
+  const slider = getSlider('Radius');
   const getRadiusM = () => app.services.stores.anchorWatch.getState().radiusM;
 
   fireEvent(slider, 'slidingStart', 40);
@@ -52,6 +52,18 @@ it('applies a dragged radius to the watch only on release', async () => {
   await runInAct(() => fireEvent(slider, 'slidingComplete', 80));
 
   expect(getRadiusM()).toBe(80);
+});
+
+it('applies a screen reader’s adjustment of the radius at once', async () => {
+  const { app } = await renderArmedWatch();
+
+  await runInAct(() =>
+    fireEvent(screen.getByLabelText('Radius'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    }),
+  );
+
+  expect(app.services.stores.anchorWatch.getState().radiusM).toBe(35);
 });
 
 it('disables Silence while nothing sounds', async () => {

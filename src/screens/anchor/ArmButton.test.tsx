@@ -16,12 +16,19 @@ async function renderSetAnchor({ permissions = {}, hasExactAlarmSetting = false 
 it.each([
   [{ backgroundLocation: 'denied' }, 'Allow location all the time'],
   [{ isLocationPrecise: false }, 'Precise location needed'],
-])('is blocked, with an explanation, by %j', async (permissions, expectedTitle) => {
-  await renderSetAnchor({ permissions });
+])(
+  'gives way to an explanation and a link to settings with %j',
+  async (permissions, expectedTitle) => {
+    const app = await renderSetAnchor();
 
-  expect(screen.getByRole('button', { name: 'Arm' })).toBeDisabled();
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-});
+    app.adapters.permissions.setPermissions(permissions);
+    await runInAct(() => app.services.permissions.refreshPermissions());
+
+    expect(screen.queryByRole('button', { name: 'Arm' })).toBeNull();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeEnabled();
+  },
+);
 
 it('is blocked when the last fix is 10 s old', async () => {
   const app = await renderSetAnchor();

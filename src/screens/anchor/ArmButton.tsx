@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
-import { getBackgroundLocationProblem } from '../../store/permissionState';
 import { getCurrentFix } from '../../store/positionState';
 import { type ArmingQuestion, getArmingQuestions } from './armingQuestions';
 
@@ -12,10 +11,6 @@ import { type ArmingQuestion, getArmingQuestions } from './armingQuestions';
 export function ArmButton(): ReactElement {
   const services = useServices();
   const hasFix = useStoreValue('position', (state) => getCurrentFix(state) !== null);
-  const isAllowed = useStoreValue(
-    'permissions',
-    (state) => getBackgroundLocationProblem(state) === null,
-  );
   const [[question, ...laterQuestions], setQuestions] = useState<ArmingQuestion[]>([]);
 
   function continueArming(remainingQuestions: ArmingQuestion[]): void {
@@ -47,7 +42,7 @@ export function ArmButton(): ReactElement {
         icon="shield-check"
         variant="primary"
         size="underWay"
-        isDisabled={!hasFix || !isAllowed}
+        isDisabled={!hasFix}
         onPress={() => void startArming()}
       />
       {question && (

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -18,7 +18,7 @@ const FLOOR_MARGIN_C = 5;
 const EDGE_INSET = 4;
 
 /** The last 5 minutes under a dashed threshold line. Its shape is the same in °C and °F. */
-export function CoolantTrend({ tone }: { tone: Tone }): ReactElement {
+export const CoolantTrend = memo(function CoolantTrend({ tone }: { tone: Tone }): ReactElement {
   const palette = usePalette();
   const [{ width, height }, handleLayout] = useLayoutSize();
   const coolantWarnC = useSetting('coolantWarnC');
@@ -55,7 +55,7 @@ export function CoolantTrend({ tone }: { tone: Tone }): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { position: 'absolute', top: 4, right: 0, bottom: 2, left: 0 },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeReading } from '../../components/Statistic';
 import { RPM_UNIT } from '../../domain/units/displayUnits';
@@ -12,7 +12,9 @@ import { TachometerDial } from './tachometer/TachometerDial';
 import { TileFrame } from './TileFrame';
 import { useEngineReading } from './useEngineReading';
 
-const MINIMUM_HEIGHT = 116;
+/** A tall screen shrinks the dial to avoid scrolling; a short one scrolls in any case. */
+const TALL_SCREEN_HEIGHT = 800;
+const MINIMUM_HEIGHT = { tallScreen: 120, shortScreen: 184 };
 
 export function RpmTile(): ReactElement {
   const { settings } = useServices();
@@ -20,7 +22,9 @@ export function RpmTile(): ReactElement {
   const rpmRedline = useSetting('rpmRedline');
   const { valueText, caption } = useEngineReading('rpm', RPM_UNIT);
   const isOverRedline = useStoreValue('engine', ({ sample }) => (sample.rpm ?? 0) >= rpmRedline);
-  const [size, handleLayout] = useLayoutSize({ width: MINIMUM_HEIGHT, height: MINIMUM_HEIGHT });
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const minHeight = MINIMUM_HEIGHT[isTallScreen ? 'tallScreen' : 'shortScreen'];
+  const [size, handleLayout] = useLayoutSize({ width: minHeight, height: minHeight });
   const redlineNote = isOverRedline ? 'Redline' : undefined;
   const Tachometer = isAnalog ? TachometerDial : DigitalTachometer;
 
@@ -33,7 +37,7 @@ export function RpmTile(): ReactElement {
       spokenText={describeReading('RPM', valueText, undefined, caption ?? redlineNote)}
       pressHint={isAnalog ? 'Switches to the digital view' : 'Switches to the dial'}
       onPress={() => settings.changeSettings({ rpmView: isAnalog ? 'digital' : 'analog' })}
-      style={styles.tile}
+      style={{ flexGrow: 1, minHeight }}
     >
       <View onLayout={handleLayout} style={styles.face}>
         <Tachometer
@@ -49,7 +53,6 @@ export function RpmTile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minHeight: MINIMUM_HEIGHT },
   // Out of the flow: the tile's height comes from the screen, and the dial's from the tile.
   face: {
     position: 'absolute',

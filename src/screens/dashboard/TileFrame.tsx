@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -24,6 +24,30 @@ export interface TileFrameProps {
   style?: StyleProp<ViewStyle>;
 }
 
+type TileHeaderProps = Pick<TileFrameProps, 'icon' | 'label' | 'note' | 'tone'>;
+
+/** Memoized, because a tile's value changes far more often than its header. */
+const TileHeader = memo(function TileHeader({
+  icon,
+  label,
+  note,
+  tone = 'secondary',
+}: TileHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Icon name={icon} size={18} tone={tone} />
+      <AppText variant="label" tone={tone} style={styles.label}>
+        {label}
+      </AppText>
+      {note !== undefined && (
+        <AppText variant="caption" tone={tone} style={styles.note}>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+});
+
 /** The panel and header of a Dashboard tile. */
 export function TileFrame({
   icon,
@@ -38,20 +62,9 @@ export function TileFrame({
 }: PropsWithChildren<TileFrameProps>): ReactElement {
   const isLandscape = useIsLandscape();
   const frameStyle = [usePanelStyle(tone), styles.tile, isLandscape && styles.compactTile, style];
-  const headerTone = tone ?? 'secondary';
   const content = (
     <>
-      <View style={styles.header}>
-        <Icon name={icon} size={18} tone={headerTone} />
-        <AppText variant="label" tone={headerTone} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-        {note !== undefined && (
-          <AppText variant="caption" tone={headerTone} style={styles.note}>
-            {note}
-          </AppText>
-        )}
-      </View>
+      <TileHeader icon={icon} label={label} note={note} tone={tone} />
       {children}
     </>
   );

@@ -1,6 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import {
+  getTab,
+  openTab,
   pressControl,
   renderApp,
   renderAppWithPermissions,
@@ -67,7 +69,7 @@ it('marks the boat as stale 10 s after the last fix', async () => {
 it('stops the compass when the user leaves', async () => {
   const { app } = await renderApp(ROUTE);
 
-  await pressControl('Trips', 'tab');
+  await openTab('Trips');
 
   expect(app.adapters.locationSource.compassListeners.size).toBe(0);
 });
@@ -109,7 +111,7 @@ describe('recording', () => {
 
     await pressControl('Record trip');
 
-    expect(screen.getByRole('tab', { name: 'Map, recording' })).toBeOnTheScreen();
+    expect(getTab('Map, recording')).toBeOnTheScreen();
   });
 
   it('says what happens at the lock screen without background location', async () => {

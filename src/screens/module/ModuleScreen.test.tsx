@@ -113,3 +113,13 @@ it('starts the foreground service once the location that it needs is allowed', a
 
   expect(app.adapters.locationSource.backgroundMode).toBe('lowPower');
 });
+
+it('explains that an older Android needs location switched on to scan', async () => {
+  await renderApp(ROUTE, {
+    deviceProfile: { requiresLocationForScan: true },
+    configureAdapters: ({ permissions }) =>
+      permissions.setPermissions({ isLocationServiceEnabled: false }),
+  });
+
+  expect(screen.getByText(/finds Bluetooth modules only while location is on/)).toBeOnTheScreen();
+});

@@ -11,6 +11,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import type { Playback } from './usePlayback';
 
+const MAXIMUM_STEP_COUNT = 500;
+const ADJUSTMENT_COUNT = 20;
 const RATE_OPTIONS = [1, 10, 60].map((value) => ({ value, label: `${value}×` }));
 
 interface PlaybackControlsProps {
@@ -27,17 +29,19 @@ export function PlaybackControls({
   const { accentColor } = usePalette();
   const { offsetMs, isPlaying } = playback;
   const isSinglePoint = durationMs === 0;
+  // Android's slider needs at least one step.
+  const durationSeconds = Math.max(1, Math.ceil(durationMs / SECOND_MS));
   const offsetText = formatDuration(offsetMs);
   const durationText = formatDuration(durationMs);
   return (
     <>
       <View style={styles.scrubber}>
-        {/* In whole seconds: Android's slider counts steps in an integer, and needs at least one. */}
         <AppSlider
           label="Position in the trip"
           valueText={`${offsetText} of ${durationText}`}
-          maximumValue={Math.max(1, Math.ceil(durationMs / SECOND_MS))}
-          step={1}
+          maximumValue={durationSeconds}
+          step={Math.ceil(durationSeconds / MAXIMUM_STEP_COUNT)}
+          adjustmentStep={Math.ceil(durationSeconds / ADJUSTMENT_COUNT)}
           value={Math.ceil(offsetMs / SECOND_MS)}
           disabled={isSinglePoint}
           onSlidingStart={playback.pausePlayback}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
   launchPhoneApp,
+  getSlider,
   pressControl,
   renderApp,
   renderRoute,
@@ -55,7 +56,7 @@ it('starts over when Play is pressed at the end', async () => {
 it('moves the boat with the scrubber', async () => {
   const { map } = await renderReplay(10);
 
-  fireEvent(screen.getByLabelText('Position in the trip'), 'valueChange', 4);
+  fireEvent(getSlider('Position in the trip'), 'valueChange', 4);
 
   const boat = map.getProps().markers.find(({ id }) => id === 'boat');
   expect(boat.coordinate.lat).toBeCloseTo(getCoordinateNorthOfOrigin(40).lat, 7);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
   getSettings,
+  getSlider,
   pressControl,
   renderApp,
   renderAppWithPermissions,
@@ -73,7 +74,7 @@ it('repeats a step while its button is held', async () => {
 it('tests the chosen sound at the chosen volume', async () => {
   const { app } = await renderApp(ROUTE);
   await pressControl('Beeps', 'radio');
-  fireEvent(screen.getByLabelText('Alarm volume'), 'valueChange', 0);
+  fireEvent(getSlider('Alarm volume'), 'valueChange', 0);
 
   await pressControl('Test alarm');
 

@@ -1,15 +1,17 @@
 import { selectAlarmLoop } from '../../domain/alarm/selectAlarmLoop';
-import { type AudibleLoop, type AudioLoop, getPlayerVolume } from '../../domain/alarm/sounds';
+import { type AudioLoop, getPlayerVolume } from '../../domain/alarm/sounds';
 import { getElapsedMs } from '../../domain/time/elapsedTime';
 import { setChangedState } from '../../store/setChangedState';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 const TEST_DURATION_MS = 4000;
+const ANSWER_TIMEOUT_MS = 10_000;
 
 /** Keeps the player and the vibrator in the state that the stores call for. */
 export class AlarmService {
   private requestedPlayback: { loop: AudioLoop; volume: number } | null = null;
   private isVibrating = false;
+  private alarmStartedAtMs: number | null = null;
   private testStartedAtMs: number | null = null;
 
   constructor(private readonly context: ServiceContext) {
@@ -41,14 +43,6 @@ export class AlarmService {
     this.syncAlarm();
   }
 
-  private selectAudibleLoop(): AudibleLoop | null {
-    const { anchorWatch, faults, settings } = this.context.stores;
-    const { alarmSound } = settings.getState();
-    const testLoop = this.testStartedAtMs === null ? null : alarmSound;
-    const { currentFaults } = faults.getState();
-    return selectAlarmLoop(currentFaults, anchorWatch.getState(), alarmSound) ?? testLoop;
-  }
-
   /** While a deadline is pending, the silent loop supplies ticks and an active audio session. */
   private selectIdleLoop(): 'silence' | null {
     const { anchorWatch, module } = this.context.stores;
@@ -58,13 +52,22 @@ export class AlarmService {
   }
 
   private syncAlarm(): void {
-    const audibleLoop = this.selectAudibleLoop();
+    const { clock, stores } = this.context;
+    const nowMs = clock.getTimeMs();
+    const { alarmSound } = stores.settings.getState();
+    const { currentFaults } = stores.faults.getState();
+    const alarmLoop = selectAlarmLoop(currentFaults, stores.anchorWatch.getState(), alarmSound);
+    const isTestPlaying = this.testStartedAtMs !== null;
+    const audibleLoop = alarmLoop ?? (isTestPlaying ? alarmSound : null);
+
     const isPlaybackAccepted = this.syncPlayback(audibleLoop ?? this.selectIdleLoop());
     this.syncVibration(audibleLoop !== null);
-    setChangedState(this.context.stores.alarm, {
-      isTestPlaying: this.testStartedAtMs !== null,
-      hasPlaybackFailed: audibleLoop !== null && !isPlaybackAccepted,
-    });
+
+    this.alarmStartedAtMs = alarmLoop === null ? null : (this.alarmStartedAtMs ?? nowMs);
+    const mayBeInaudible =
+      this.alarmStartedAtMs !== null &&
+      (!isPlaybackAccepted || getElapsedMs(this.alarmStartedAtMs, nowMs) >= ANSWER_TIMEOUT_MS);
+    setChangedState(stores.alarm, { isTestPlaying, mayBeInaudible });
   }
 
   /** Returns false if the OS refused; the next tick then tries again. */
@@ -90,9 +93,9 @@ export class AlarmService {
   }
 
   private syncVibration(shouldVibrate: boolean): void {
-    if (shouldVibrate === this.isVibrating) return;
-    this.isVibrating = shouldVibrate;
+    // Repeated on every tick, because Android cancels a vibration when the screen turns off.
     if (shouldVibrate) this.context.vibrator.startVibration();
-    else this.context.vibrator.stopVibration();
+    else if (this.isVibrating) this.context.vibrator.stopVibration();
+    this.isVibrating = shouldVibrate;
   }
 }

@@ -54,7 +54,7 @@ export class ManagedNotification {
   }
 }
 
-/** In the foreground the banner and the player alert the user, unless playback has failed. */
+/** A notification's sound does not follow the media volume, so it also backs up the player. */
 export function needsAlarmNotification({ stores }: ServiceContext): boolean {
-  return !stores.app.getState().isForeground || stores.alarm.getState().hasPlaybackFailed;
+  return !stores.app.getState().isForeground || stores.alarm.getState().mayBeInaudible;
 }

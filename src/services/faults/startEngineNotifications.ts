@@ -25,9 +25,10 @@ export function startEngineNotifications(context: ServiceContext): void {
   function describeFault(fault: Fault): { cause: string; title: string; body: string } {
     const engineName = formatFaultEngine(fault, stores.engine.getState().engineInstances.length);
     const { advice } = FAULT_CATALOG[fault.code];
+    const { tempUnit } = stores.settings.getState();
     return {
-      cause: fault.id,
-      title: formatFaultHeadline(fault, stores.settings.getState().tempUnit),
+      cause: `${fault.id}:${tempUnit}`,
+      title: formatFaultHeadline(fault, tempUnit),
       body: engineName === null ? advice : `${engineName}: ${advice}`,
     };
   }

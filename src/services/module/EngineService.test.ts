@@ -112,6 +112,12 @@ describe('battery status', () => {
     expect(getFaults(app)).toEqual([]);
   });
 
+  it('supplies the voltage of an engine that sends no dynamic frames', async () => {
+    await app.repeatEverySecond(3000, () => app.sendRapidFrame({ rpm: 2000 }));
+    await sendBatteryVoltage(12.6);
+    expect(getEngine().sample.voltage).toBe(12.6);
+  });
+
   it('is ignored for another instance', async () => {
     await app.sendDynamicFrame({ voltage: null });
     await sendBatteryVoltage(12.6, 1);

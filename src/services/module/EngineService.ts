@@ -11,6 +11,7 @@ import {
   type EngineState,
   getEngineSample,
   getLiveValue,
+  needsBatteryVoltage,
   recordReadings,
 } from '../../domain/engine/engineState';
 import type { BatteryFrame, EngineFrame } from '../../domain/engine/frames';
@@ -47,8 +48,8 @@ export class EngineService {
 
   receiveBatteryFrame({ batteryInstance, voltage }: BatteryFrame): void {
     const engine = this.engineByInstance.get(batteryInstance);
-    if (!engine?.usesBatteryVoltage) return;
     const nowMs = this.context.clock.getTimeMs();
+    if (engine === undefined || !needsBatteryVoltage(engine, nowMs)) return;
     this.engineByInstance.set(batteryInstance, recordReadings(engine, { voltage }, nowMs));
     this.faultDetector.inspectBatteryVoltage(batteryInstance, voltage);
   }

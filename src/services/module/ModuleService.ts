@@ -37,6 +37,23 @@ export class ModuleService {
     this.connection.startMonitoring();
   }
 
+  /**
+   * Reconnects at launch. A runtime that Android starts in the background ends within seconds and
+   * would leak its BLE client, so there the connection waits for the foreground.
+   */
+  resumeMonitoring(): void {
+    const { deviceProfile, stores } = this.context;
+    if (stores.app.getState().isForeground || !deviceProfile.requiresForegroundService) {
+      this.reconnectModule();
+      return;
+    }
+    const unsubscribe = stores.app.subscribe(({ isForeground }) => {
+      if (!isForeground) return;
+      unsubscribe();
+      this.reconnectModule();
+    });
+  }
+
   /** Does nothing without a remembered module. */
   reconnectModule(): void {
     if (this.context.stores.settings.getState().rememberedModuleId === null) return;

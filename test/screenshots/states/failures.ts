@@ -1,32 +1,48 @@
+import type { BrowserApp } from '../../e2e/openApp';
 import type { ScreenState } from '../ScreenState';
 
+const scenario = 'noModule';
+
+async function reloadDatabaseAfter({ page }: BrowserApp, sql: string): Promise<void> {
+  await page.evaluate(async (script) => {
+    const phone = await window.phoneStartup;
+    await phone?.services.storage.loadStoredData();
+    await (await phone?.adapters.sqlDatabase.openConnection())?.executeScript(script);
+    await phone?.services.storage.loadStoredData();
+  }, sql);
+}
+
 export default [
-  { name: 'failure-unknown-route', route: '/no-such-screen', scenario: 'noModule' },
+  { name: 'failure-unknown-route', route: '/no-such-screen', scenario },
   {
     name: 'failure-database-unreadable',
-    scenario: 'noModule',
-    prepare: (app) =>
-      app.evaluate(({ services }) =>
-        services.stores.storage.setState({ databaseStatus: 'unreadable' }),
-      ),
+    scenario,
+    prepare: (app) => reloadDatabaseAfter(app, 'DROP TABLE pins'),
   },
   {
     name: 'failure-database-newer',
-    scenario: 'noModule',
-    prepare: (app) =>
-      app.evaluate(async ({ adapters, services }) => {
-        const connection = await adapters.sqlDatabase.openConnection();
-        await connection.executeScript('PRAGMA user_version = 99');
-        await services.storage.loadStoredData();
-      }),
+    scenario,
+    prepare: (app) => reloadDatabaseAfter(app, 'PRAGMA user_version = 99'),
   },
   {
     name: 'failure-write',
     route: '/saved-data',
-    scenario: 'noModule',
-    prepare: (app) =>
-      app.evaluate(({ services }) =>
-        services.stores.storage.setState({ isDatabaseWriteFailing: true }),
-      ),
+    scenario,
+    prepare: async (app) => {
+      await reloadDatabaseAfter(app, 'PRAGMA query_only = ON');
+      await app.evaluate(({ services }) => services.pins.deletePin('reef'));
+    },
+  },
+  {
+    name: 'failure-render',
+    scenario: 'overheat',
+    expectedErrorPattern: /TypeError/,
+    prepare: async (app) => {
+      await app.advanceTime(12_000);
+      // No unit has this key, so the fuel rate tile throws.
+      await app.evaluate(
+        ({ services }) => void services.stores.settings.setState({ fuelUnit: undefined }),
+      );
+    },
   },
 ] satisfies ScreenState[];

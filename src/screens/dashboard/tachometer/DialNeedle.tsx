@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   useAnimatedProps,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -29,6 +30,8 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Slightly longer than the 100 ms between rpm frames, so that the needle never pauses. */
 const NEEDLE_TIMING = { duration: 150, easing: Easing.linear };
+/** Android redraws the whole SVG in software when the arc changes, so the arc moves in steps. */
+const ARC_STEP_COUNT = 200;
 const NEEDLE_PATH = `M${DIAL_CENTER - 1.2} 0h2.4l3 ${DIAL_CENTER}l-4.2 17l-4.2 -17Z`;
 
 /** The needle and the lit arc. They move on the UI thread; a frame causes no React render here. */
@@ -52,8 +55,11 @@ export const DialNeedle = memo(function DialNeedle({ scale }: { scale: number })
     transform: [{ rotate: `${START_DEG + ratio.get() * SWEEP_DEG}deg` }],
   }));
   // The lit arc stops at the redline, which stays red.
+  const litRatio = useDerivedValue(() =>
+    Math.min(redlineRatio, Math.round(ratio.get() * ARC_STEP_COUNT) / ARC_STEP_COUNT),
+  );
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: ARC_LENGTH * (1 - Math.min(ratio.get(), redlineRatio)),
+    strokeDashoffset: ARC_LENGTH * (1 - litRatio.get()),
   }));
 
   const side = DIAL_WIDTH * scale;

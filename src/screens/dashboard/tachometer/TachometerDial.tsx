@@ -28,7 +28,7 @@ export function TachometerDial({
       <View style={[styles.readout, { bottom: (isLive ? 0 : 32) * scale }]}>
         <ValueText valueText={valueText} fontSize={fontSize} tone={tone} />
         {!isLive && (
-          <AppText variant="caption" tone="secondary">
+          <AppText variant="caption" tone="secondary" allowFontScaling={false}>
             {caption}
           </AppText>
         )}

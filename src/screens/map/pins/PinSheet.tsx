@@ -1,16 +1,26 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Dialog } from '../../../components/Dialog';
 import type { Pin, PinFields } from '../../../domain/pins/pin';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { usePalette } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
 import { useStoreValue } from '../../../hooks/useStoreValue';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { PinForm } from './PinForm';
+
+/** The library's background announces itself to screen readers as an adjustable control. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const backgroundColor = usePalette().panelColor;
+  return <View style={[style, styles.background, { backgroundColor }]} />;
+}
 
 interface PinSheetProps {
   /** A saved pin, or a draft from `createDraftPin`. */
@@ -22,7 +32,8 @@ interface PinSheetProps {
 
 export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElement {
   const services = useServices();
-  const { panelColor, scrimColor, secondaryTextColor } = usePalette();
+  const { secondaryTextColor } = usePalette();
+  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const isSaved = useStoreValue('pins', ({ pins }) => pins.some(({ id }) => id === pin.id));
   const [fields, setFields] = useState<PinFields>({
@@ -62,9 +73,11 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
         role="button"
         aria-label="Close pin editor"
         onPress={requestClose}
-        style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: scrimColor }]}
+        style={StyleSheet.absoluteFill}
       />
       <BottomSheet
+        // The library measures the screen once, so it needs a new instance after a rotation.
+        key={String(isLandscape)}
         // The library's default groups the whole sheet into one screen-reader element.
         accessible={false}
         topInset={topInset}
@@ -72,7 +85,7 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
         onClose={onClose}
-        backgroundStyle={[styles.background, { backgroundColor: panelColor }]}
+        backgroundComponent={SheetBackground}
         handleIndicatorStyle={{ backgroundColor: secondaryTextColor }}
       >
         <BottomSheetScrollView
@@ -110,10 +123,8 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  // Light enough to keep the pin's surroundings visible.
-  scrim: { opacity: 0.5 },
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

@@ -1,0 +1,35 @@
+import { setUpChromium } from './setUpChromium';
+
+const chromium = setUpChromium();
+const CONTROL_ROLES = ['button', 'radio', 'switch', 'tab', 'slider'] as const;
+
+it.each([
+  '/',
+  '/map',
+  '/anchor',
+  '/trips',
+  '/trips/reef',
+  '/settings',
+  '/module',
+  '/faults',
+  '/barometer',
+])('gives every control on %s a name and a target of at least 44 points', async (route) => {
+  const { page } = await chromium.openApp({
+    scenario: 'sampleHistory',
+    route,
+    viewport: { width: 360, height: 640 },
+  });
+  await page.getByText(/^Loading/).waitFor({ state: 'detached' });
+
+  const controls = await CONTROL_ROLES.map((role) => page.getByRole(role))
+    .reduce((all, locator) => all.or(locator))
+    .evaluateAll((elements) =>
+      elements.map((element) => ({
+        name: element.getAttribute('aria-label') ?? element.textContent,
+        size: Math.min(element.clientWidth, element.clientHeight),
+      })),
+    );
+
+  expect(controls).not.toHaveLength(0);
+  expect(controls.filter(({ name, size }) => !name || size < 44)).toEqual([]);
+});

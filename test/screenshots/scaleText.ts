@@ -1,0 +1,19 @@
+import type { Page } from 'playwright-core';
+
+/** Enlarges text as the system setting does on a phone, sparing text with `allowFontScaling` off. */
+export async function scaleText(page: Page, textScale: number): Promise<void> {
+  await page.addStyleTag({ content: `html { text-size-adjust: ${textScale * 100}% }` });
+  // react-native-web leaves the prop out of the DOM, so it is read from the element's React fiber.
+  await page.locator('div[dir="auto"]').evaluateAll((elements) => {
+    for (const element of elements) {
+      const [, fiber] =
+        Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+      if (
+        fiber?.return?.return?.memoizedProps?.allowFontScaling === false ||
+        fiber?.return?.memoizedProps?.allowFontScaling === false
+      ) {
+        element.style.setProperty('text-size-adjust', '100%');
+      }
+    }
+  });
+}
