@@ -20,6 +20,8 @@ export class AlarmModel {
   private outsideCount = 0;
   /** The last fix that this process accepted. */
   private lastFixMs = Number.NEGATIVE_INFINITY;
+  /** Launched by Android and not yet opened: no module is connected, and only a watch gets fixes. */
+  private isHeadless = false;
   private isOverheatOpen = false;
   private isOverheatSounding = false;
   /** After a gap over 60 s, the open fault sounds again at its next hot value. */
@@ -45,11 +47,14 @@ export class AlarmModel {
   }
 
   applyCommand(command: AlarmCommand): void {
+    if (['arm', 'disarm', 'unlock'].includes(command.type)) this.isHeadless = false;
     switch (command.type) {
       case 'fix':
-        return this.receiveFix(command.distanceM, command.accuracyM);
+        if (this.isArmed || !this.isHeadless) this.receiveFix(command.distanceM, command.accuracyM);
+        return;
       case 'frame':
-        return this.receiveFrame(command.coolantC >= 95);
+        if (!this.isHeadless) this.receiveFrame(command.coolantC >= 95);
+        return;
       case 'arm':
         return this.armWatch();
       case 'disarm':
@@ -65,6 +70,7 @@ export class AlarmModel {
         this.isOverheatSounding = false;
         return;
       case 'restart':
+        this.isHeadless = command.launchedBy === 'os';
         this.lastFixMs = Number.NEGATIVE_INFINITY;
         this.coolSinceMs = null;
         // A new process knows only when the fault was last seen.
