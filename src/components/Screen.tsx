@@ -48,10 +48,8 @@ export function Screen({
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
-          <View style={styles.spacer}>
-            {isLandscape && <ActiveAlertBanner style={styles.bannerInHeader} />}
-          </View>
-          {headerActions}
+          {isLandscape && <ActiveAlertBanner style={styles.bannerInHeader} />}
+          <View style={styles.actions}>{headerActions}</View>
         </View>
         {!isLandscape && <ActiveAlertBanner style={styles.bannerUnderHeader} />}
       </View>
@@ -71,7 +69,13 @@ const styles = StyleSheet.create({
   },
   headerWithBackButton: { paddingLeft: SPACING.xs },
   title: { flexShrink: 1 },
-  spacer: { flexGrow: 1, flexShrink: 1 },
-  bannerInHeader: { marginLeft: SPACING.lg, marginRight: SPACING.xs, marginVertical: SPACING.xs },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+  bannerInHeader: {
+    flex: 1,
+    minWidth: '45%',
+    marginLeft: SPACING.lg,
+    marginRight: SPACING.xs,
+    marginVertical: SPACING.xs,
+  },
   bannerUnderHeader: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
 });

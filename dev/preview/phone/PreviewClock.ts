@@ -1,17 +1,10 @@
-import type { Clock } from '../../../src/platform/Clock';
-import type { Unsubscribe } from '../../../src/platform/Unsubscribe';
+import { VirtualClock } from '../../../test/fakes/VirtualClock';
 
-const RESOLUTION_MS = 100;
+const REAL_TIME_INTERVAL_MS = 100;
 /** React renders once for each batch, not once for each engine frame. */
 const BATCH_MS = 1000;
 /** Longer than any chain of promises in the services. */
 const MICROTASK_TURN_COUNT = 100;
-
-interface Interval {
-  callback: () => void;
-  intervalMs: number;
-  dueAtMs: number;
-}
 
 /** Stays in the current task, so that the browser does no layout or painting in between. */
 async function drainMicrotasks(): Promise<void> {
@@ -19,24 +12,9 @@ async function drainMicrotasks(): Promise<void> {
 }
 
 /** The time of the services and the simulator. It can run ahead of real time, or follow it. */
-export class PreviewClock implements Clock {
-  private readonly intervals = new Set<Interval>();
-
-  constructor(private timeMs: number) {}
-
-  getTimeMs(): number {
-    return this.timeMs;
-  }
-
-  startInterval(callback: () => void, intervalMs: number): Unsubscribe {
-    const interval = { callback, intervalMs, dueAtMs: this.timeMs + intervalMs };
-    this.intervals.add(interval);
-    return () => this.intervals.delete(interval);
-  }
-
-  /** Rounds `durationMs` up to a multiple of 100 ms. */
+export class PreviewClock extends VirtualClock {
   async advanceTime(durationMs: number): Promise<void> {
-    const endMs = this.timeMs + Math.ceil(durationMs / RESOLUTION_MS) * RESOLUTION_MS;
+    const endMs = this.timeMs + durationMs;
     await drainMicrotasks();
     while (this.timeMs < endMs) {
       this.runUntil(Math.min(endMs, this.timeMs + BATCH_MS));
@@ -45,17 +23,11 @@ export class PreviewClock implements Clock {
   }
 
   followRealTime(): void {
-    setInterval(() => this.runUntil(Date.now()), RESOLUTION_MS);
+    setInterval(() => this.runUntil(Date.now()), REAL_TIME_INTERVAL_MS);
   }
 
   private runUntil(endMs: number): void {
-    while (this.timeMs + RESOLUTION_MS <= endMs) {
-      this.timeMs += RESOLUTION_MS;
-      for (const interval of this.intervals) {
-        if (interval.dueAtMs > this.timeMs) continue;
-        interval.dueAtMs += interval.intervalMs;
-        interval.callback();
-      }
-    }
+    while (this.fireNextInterval(endMs));
+    this.timeMs = Math.max(this.timeMs, endMs);
   }
 }

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { PermissionProblem } from '../../store/permissionState';
-import type { Message } from '../Message';
-import { Notice } from '../Notice';
+import { Notice, type NoticeProps } from '../Notice';
 import { usePermissionMessage } from './usePermissionMessage';
 
 /** The optional fields replace the general message with what the problem means on this screen. */
-interface PermissionNoticeProps extends Partial<
-  Pick<Message, 'title' | 'body' | 'tone' | 'action'>
-> {
+interface PermissionNoticeProps extends Partial<NoticeProps> {
   problem: PermissionProblem;
 }
 

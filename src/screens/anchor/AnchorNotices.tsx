@@ -50,7 +50,7 @@ export function AnchorNotices(): ReactElement {
         <Notice
           {...describeEndedAlarm(endedAlarm)}
           icon="history"
-          action={{ label: 'Dismiss', onPress: () => anchor.dismissEndedAlarm() }}
+          onDismiss={() => anchor.dismissEndedAlarm()}
         />
       )}
       {showsNotificationWarning && <PermissionNotice problem="notifications" tone="warning" />}

@@ -64,7 +64,7 @@ export function CoolantTile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', gap: SPACING.sm },
+  body: { flexDirection: 'row', gap: SPACING.sm, marginTop: 2 },
   spaciousBody: { marginTop: SPACING.sm - 2 },
   trend: { flex: 1, justifyContent: 'flex-end' },
   caption: { marginBottom: SPACING.xs },

@@ -9,7 +9,7 @@ import { SPACING } from '../../theme/metrics';
 import { TileFrame, type TileFrameProps } from './TileFrame';
 import type { Reading } from './useEngineReading';
 
-/** Longer numbers are set smaller, so that they fit half of a 360-point screen. */
+/** A longer number, counting an accessory as one digit, is set smaller to fit a 360-point screen. */
 const MAXIMUM_FULL_SIZE_LENGTH = 5;
 
 interface ReadingTileProps extends Omit<TileFrameProps, 'spokenText' | 'style'> {
@@ -32,6 +32,7 @@ export function ReadingTile({
 }: ReadingTileProps): ReactElement {
   const { label, note, tone } = frameProps;
   const isLandscape = useIsLandscape();
+  const contentLength = valueText.length + (accessory ? 1 : 0);
   return (
     <TileFrame
       {...frameProps}
@@ -51,7 +52,7 @@ export function ReadingTile({
         <ValueText
           valueText={valueText}
           unitSymbol={unit.symbol}
-          fontSize={valueText.length > MAXIMUM_FULL_SIZE_LENGTH ? 27 : 32}
+          fontSize={isLandscape || contentLength > MAXIMUM_FULL_SIZE_LENGTH ? 27 : 32}
           tone={tone}
         />
       </View>
@@ -61,7 +62,7 @@ export function ReadingTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  body: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, minHeight: 36 },
+  body: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, minHeight: 32 },
   spaciousBody: { minHeight: 42 },
   accessory: { flex: 1, paddingBottom: SPACING.xs },
 });

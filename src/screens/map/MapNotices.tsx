@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -30,20 +30,23 @@ export function MapNotices({
 }): ReactElement | null {
   const hasImagery = useServices().deviceProfile.mapProvider !== null;
   const problem = useStoreValue('permissions', getBackgroundLocationProblem);
-  const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
+  const recordingTripId = useStoreValue('trips', ({ recording }) => recording?.trip.id ?? null);
+  const [warnedTripId, setWarnedTripId] = useState<string | null>(null);
+  const isRecording = recordingTripId !== null;
   const hasBackgroundFailed = useStoreValue('position', (state) => state.hasBackgroundStartFailed);
   const hasPins = useStoreValue('pins', ({ pins }) => pins.length > 0);
 
   if (problem !== null && problem !== 'backgroundLocation')
     return <PermissionNotice problem={problem} />;
   if (isRecording && hasBackgroundFailed) return <BackgroundFailureNotice />;
-  if (isRecording && problem === 'backgroundLocation') {
+  if (isRecording && problem === 'backgroundLocation' && warnedTripId !== recordingTripId) {
     return (
       <PermissionNotice
         problem={problem}
         tone="warning"
         title="Recording may pause when locked"
         body="Allow location all the time, or the trip can have a gap while the phone is locked."
+        onDismiss={() => setWarnedTripId(recordingTripId)}
       />
     );
   }

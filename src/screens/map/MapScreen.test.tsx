@@ -122,6 +122,15 @@ describe('recording', () => {
     expect(screen.getByText('Recording may pause when locked')).toBeOnTheScreen();
   });
 
+  it('lets the user dismiss the lock-screen warning', async () => {
+    await renderAppWithPermissions(ROUTE, { backgroundLocation: 'denied' });
+    await pressControl('Record trip');
+
+    await pressControl('Dismiss');
+
+    expect(screen.queryByText('Recording may pause when locked')).toBeNull();
+  });
+
   it('says that a recording without points was discarded', async () => {
     await renderApp(ROUTE);
     await pressControl('Record trip');

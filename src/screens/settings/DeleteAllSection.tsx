@@ -46,7 +46,7 @@ export function DeleteAllSection(): ReactElement {
           tone="success"
           title="All data deleted"
           body="Telltale is back to how it was when you installed it."
-          action={{ label: 'Dismiss', onPress: () => setStep('idle') }}
+          onDismiss={() => setStep('idle')}
         />
       )}
       {step === 'failed' && (
