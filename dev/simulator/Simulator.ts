@@ -8,7 +8,7 @@ import type { Scenario } from './scenarios';
 import type { EngineValues } from './SimulatedEngine';
 import { SimulatedModule } from './SimulatedModule';
 import { toCoordinate } from './terrain';
-import { getPressureHpa } from './weather';
+import { getPressureHPa } from './weather';
 
 const SENSOR_INTERVAL_MS = 1000;
 const FIX_ACCURACY_M = 5;
@@ -75,6 +75,6 @@ export class Simulator {
     };
     if (this.hasGpsSignal) void locationSource.emitFixes([fix]);
     if (this.hasCompass) locationSource.emitCompassHeading(bowHeadingDeg);
-    pressureSensor.emitPressure(getPressureHpa(seconds));
+    pressureSensor.emitPressure(getPressureHPa(seconds));
   }
 }

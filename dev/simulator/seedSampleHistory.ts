@@ -11,7 +11,7 @@ import type { SqlDatabase } from '../../src/platform/SqlDatabase';
 import { ANCHOR_POINT } from './motions';
 import { createSampleTrips } from './sampleTrips';
 import { toCoordinate } from './terrain';
-import { getPressureHpa } from './weather';
+import { getPressureHPa } from './weather';
 
 const MINUTE_MS = 60_000;
 const PRESSURE_INTERVAL_MINUTES = 5;
@@ -53,7 +53,7 @@ function createPressureReadings(nowMs: number): PressureReading[] {
     .filter((minutesAgo) => minutesAgo < 13 * 60 || minutesAgo > 17 * 60)
     .map((minutesAgo) => ({
       timestampMs: nowMs - minutesAgo * MINUTE_MS,
-      value: getPressureHpa(-minutesAgo * 60),
+      value: getPressureHPa(-minutesAgo * 60),
     }));
 }
 

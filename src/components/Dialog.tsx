@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import { usePalette } from '../hooks/usePalette';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -10,11 +10,13 @@ import { Panel } from './Panel';
 interface DialogProps {
   title: string;
   body?: string;
-  confirmButton: ButtonProps;
+  confirmButton?: ButtonProps;
   /** Without `onPress`, the button calls `onCancel`. */
   cancelButton?: Partial<Pick<ButtonProps, 'label' | 'onPress'>>;
   /** Also called by Android's back gesture. */
   onCancel: () => void;
+  /** Set while a tap outside the dialog would lose typed text. */
+  hasUnsavedText?: boolean;
 }
 
 /** A modal question in the app's theme. It is shown for as long as it is mounted. */
@@ -24,6 +26,7 @@ export function Dialog({
   confirmButton,
   cancelButton,
   onCancel,
+  hasUnsavedText = false,
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   const { scrimColor } = usePalette();
@@ -41,6 +44,13 @@ export function Dialog({
         style={[styles.scrim, { backgroundColor: scrimColor }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {/* A tap on the banner behind the scrim closes the dialog, so the next one reaches it. */}
+          <Pressable
+            aria-hidden
+            disabled={hasUnsavedText}
+            onPress={onCancel}
+            style={StyleSheet.absoluteFill}
+          />
           <Panel style={styles.card}>
             <AppText role="heading" variant="title">
               {title}
@@ -51,7 +61,7 @@ export function Dialog({
               style={styles.buttons}
               buttons={[
                 { label: 'Cancel', onPress: onCancel, ...cancelButton },
-                { variant: 'primary', ...confirmButton },
+                confirmButton !== undefined && { variant: 'primary', ...confirmButton },
               ]}
             />
           </Panel>

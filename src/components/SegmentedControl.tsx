@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePalette } from '../hooks/usePalette';
 import { RADIUS, SPACING } from '../theme/metrics';
+import type { Tone } from '../theme/palettes';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,7 +13,8 @@ export interface SegmentOption<Value> {
   label: string;
   /** Replaces `label` for screen readers. */
   spokenLabel?: string;
-  icon?: IconName;
+  /** The tone applies while the segment is not selected. */
+  badge?: { icon: IconName; tone: Tone };
 }
 
 interface SegmentedControlProps<Value> {
@@ -51,7 +53,13 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: accentColor }]}>
-              {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
+              {option.badge && (
+                <Icon
+                  name={option.badge.icon}
+                  size={18}
+                  tone={isSelected ? tone : option.badge.tone}
+                />
+              )}
               <AppText variant="control" tone={tone} numberOfLines={1}>
                 {option.label}
               </AppText>

@@ -1,5 +1,12 @@
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { countCharacters } from '../domain/text/textFields';
 import { usePalette } from '../hooks/usePalette';
@@ -7,7 +14,8 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { FONT_FAMILY, MAXIMUM_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
   label: string;
   value: string;
   /** Shown as a counter. Longer text is kept, so that a paste loses nothing, and gets an error. */
@@ -22,6 +30,7 @@ export function TextField({
   maximumLength,
   errorText,
   InputComponent = TextInput,
+  style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
@@ -32,7 +41,7 @@ export function TextField({
     borderColor: errorText === null ? palette.controlColor : palette.criticalColor,
   };
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <View style={styles.header}>
         <AppText variant="label" tone="secondary">
           {label}

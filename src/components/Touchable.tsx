@@ -7,19 +7,30 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useStrayTapFilter } from '../hooks/useStrayTapFilter';
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET } from '../theme/metrics';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, the minimum touch target, and pressed and disabled states. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const { registerTap, consumeStrayTap } = useStrayTapFilter();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
+      onPressIn={registerTap}
+      onPress={(event) => {
+        if (!consumeStrayTap()) onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { hasAlarmCause } from '../domain/anchor/anchorWatch';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { usePalette } from '../hooks/usePalette';
 import { useStoreValue } from '../hooks/useStoreValue';
@@ -28,9 +29,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { borderColor, criticalColor, panelColor, successColor } = usePalette();
   const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
   const isArmed = useStoreValue('anchorWatch', ({ armed }) => armed !== null);
+  const hasAnchorAlarm = useStoreValue('anchorWatch', hasAlarmCause);
   const activityByRouteName: Record<string, { label: string; color: string } | false> = {
     map: isRecording && { label: 'recording', color: criticalColor },
-    anchor: isArmed && { label: 'armed', color: successColor },
+    anchor: hasAnchorAlarm
+      ? { label: 'alarm', color: criticalColor }
+      : isArmed && { label: 'armed', color: successColor },
   };
   const layoutStyle = useIsLandscape()
     ? [

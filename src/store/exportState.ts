@@ -1,7 +1,7 @@
 export type ExportState =
   | { status: 'idle' }
-  | { status: 'writing'; tripId: string; progressRatio: number }
-  | { status: 'sharing'; tripId: string }
-  | { status: 'failed'; tripId: string; cause: string };
+  | { status: 'writing'; progressRatio: number }
+  | { status: 'sharing' }
+  | { status: 'failed'; cause: string };
 
 export const INITIAL_EXPORT_STATE: ExportState = { status: 'idle' };

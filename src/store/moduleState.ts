@@ -9,6 +9,8 @@ export interface ModuleState {
   isLinkSilent: boolean;
   /** In the background: no attempt is pending, and the next one needs a tick. */
   isRetryDelayed: boolean;
+  /** True from a change from Connected to Lost until the next change of status or a dismissal. */
+  hasLossNotice: boolean;
   frameCount: number;
   rejectedFrameCount: number;
 }
@@ -28,6 +30,7 @@ export const INITIAL_MODULE_STATE: ModuleState = {
   rssiDbm: null,
   isLinkSilent: false,
   isRetryDelayed: false,
+  hasLossNotice: false,
   frameCount: 0,
   rejectedFrameCount: 0,
 };

@@ -14,3 +14,7 @@ export const INITIAL_STORAGE_STATE: StorageState = {
 export function isDatabaseUnavailable({ databaseStatus }: StorageState): boolean {
   return databaseStatus === 'unreadable' || databaseStatus === 'newerSchema';
 }
+
+export function isWriteFailing(state: StorageState): boolean {
+  return state.isDatabaseWriteFailing || state.isKeyValueWriteFailing;
+}

@@ -13,7 +13,7 @@ describe('11. Theme', () => {
     ['/settings', 'Temperature'],
     ['/module', 'Engine bay'],
     ['/faults', 'No faults'],
-    ['/barometer', 'Taking the first reading'],
+    ['/barometer', 'Taking a reading'],
   ])('renders %s in light colors after light is chosen', async (route, text) => {
     await renderApp(route);
     expect(screen.getByText(text)).toHaveStyle({ color: PALETTES.dark.primaryTextColor });

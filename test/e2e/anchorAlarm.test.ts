@@ -4,13 +4,14 @@ import { pressButton } from './userActions';
 const chromium = setUpChromium();
 
 it('arms, sounds on drift, silences and disarms', async () => {
-  // The cruising boat leaves a 40 m circle within 10 s.
+  // The cruising boat leaves a 45 m circle within 10 s.
   const { page, advanceTime, evaluate } = await chromium.openApp({
     scenario: 'noModule',
     route: '/anchor',
   });
   const isAlarmSounding = () => evaluate(({ adapters }) => adapters.alarmPlayer.isAlarmSounding);
   await pressButton(page, 'Set anchor here');
+  await pressButton(page, 'Increase radius');
   await pressButton(page, 'Arm');
   await page.getByText('Holding').waitFor();
 

@@ -5,6 +5,8 @@ const chromium = setUpChromium();
 
 async function openOverheatingApp() {
   const app = await chromium.openApp();
+  // A browser plays sound only after a click.
+  await app.page.getByText('Telltale').click();
   await app.evaluate(({ simulator }) => simulator.setEngineValues({ coolantC: 98 }));
   await app.advanceTime(500);
   const isAlarmSounding = () =>

@@ -118,8 +118,11 @@ export async function openApp(
     restartApp: async () => {
       // Simulated time outruns the database worker; a load resolves once its queue is empty.
       await phone.evaluate(({ services }) => services.storage.loadStoredData());
-      const startTimeMs = await phone.evaluate(({ adapters }) => adapters.clock.getTimeMs());
-      const restartOptions: LaunchOptions = { ...launchOptions, startTimeMs, isRestart: true };
+      const phoneState = await phone.evaluate(({ adapters }) => ({
+        startTimeMs: adapters.clock.getTimeMs(),
+        permissions: adapters.permissions.snapshot,
+      }));
+      const restartOptions: LaunchOptions = { ...launchOptions, ...phoneState, isRestart: true };
       await page.evaluate((name) => (window.name = name), JSON.stringify(restartOptions));
       await page.reload();
       phone = await waitForPhone();

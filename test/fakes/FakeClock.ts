@@ -6,8 +6,8 @@ export class FakeClock extends VirtualClock {
   /** While true, time passes but no interval fires, as on a locked Android phone. */
   areTimersSuspended = false;
 
-  constructor() {
-    super(Date.UTC(2027, 0, 10, 9, 41));
+  constructor(timeMs = Date.UTC(2027, 0, 10, 9, 41)) {
+    super(timeMs);
   }
 
   get intervalCount(): number {

@@ -6,14 +6,15 @@ export async function scaleText(page: Page, textScale: number): Promise<void> {
   // react-native-web leaves the prop out of the DOM, so it is read from the element's React fiber.
   await page.locator('div[dir="auto"]').evaluateAll((elements) => {
     for (const element of elements) {
-      const [, fiber] =
-        Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-      if (
-        fiber?.return?.return?.memoizedProps?.allowFontScaling === false ||
-        fiber?.return?.memoizedProps?.allowFontScaling === false
-      ) {
+      let [, fiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+      do fiber = fiber?.return;
+      while (
+        fiber &&
+        typeof fiber.type !== 'string' &&
+        fiber.memoizedProps?.allowFontScaling !== false
+      );
+      if (fiber?.memoizedProps?.allowFontScaling === false)
         element.style.setProperty('text-size-adjust', '100%');
-      }
     }
   });
 }

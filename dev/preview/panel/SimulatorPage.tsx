@@ -70,7 +70,15 @@ export function SimulatorPage(): ReactElement {
           </div>
         </fieldset>
         <div className="buttons">
-          <button onClick={() => launchPhone({ scenario, isRestart: true })}>
+          <button
+            onClick={() =>
+              launchPhone({
+                scenario,
+                isRestart: true,
+                permissions: phone?.adapters.permissions.snapshot,
+              })
+            }
+          >
             Restart the app with its data
           </button>
         </div>

@@ -94,6 +94,24 @@ it('puts a sounding anchor alarm before an acknowledged fault', async () => {
   expect(screen.getByText('Anchor dragging')).toBeOnTheScreen();
 });
 
+describe('a module that is lost while the Map is open', () => {
+  beforeEach(async () => {
+    const app = await renderConnectedApp('/map');
+    await runInAct(() => app.sendRapidFrame({ rpm: 3200 }));
+    await runInAct(() => app.advanceTime(6000));
+  });
+
+  it('is reported', () => {
+    expect(screen.getByText('Engine data lost')).toBeOnTheScreen();
+  });
+
+  it('leaves the banner once the user has opened it', async () => {
+    await pressControl(/Engine data lost/);
+
+    expect(screen.queryByText('Engine data lost')).toBeNull();
+  });
+});
+
 it('reports a failed database write', async () => {
   const { app } = await renderApp('/');
   app.adapters.sqlDatabase.writeError = new Error('database or disk is full');

@@ -15,13 +15,23 @@ import { Touchable } from '../Touchable';
 import type { Alert } from './alerts';
 import { useActiveAlert } from './useActiveAlert';
 
-function getAlertRoute({ source, id }: Alert): string {
-  return { fault: '/faults', anchor: '/anchor', storage: '/saved-data', trip: `/trips/${id}` }[
-    source
-  ];
+/** Replaces the space after a number with a no-break space. */
+function keepUnitsOnLine(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
 }
 
-function openAlert(alert: Alert, { trips }: Services): void {
+function getAlertRoute({ source, id }: Alert): string {
+  return {
+    fault: '/faults',
+    anchor: '/anchor',
+    module: '/module',
+    storage: '/saved-data',
+    trip: `/trips/${id}`,
+  }[source];
+}
+
+function openAlert(alert: Alert, { module, trips }: Services): void {
+  if (alert.source === 'module') module.dismissLossNotice();
   if (alert.source === 'trip') trips.dismissInterruptionNotice(alert.id);
   // Anchor is a tab, and the tabs are the root of the stack.
   if (alert.source === 'anchor' && router.canDismiss()) router.dismissAll();
@@ -61,10 +71,10 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
       <Icon name={icon} size={28} tone={iconTone} />
       <View style={styles.text}>
         <AppText variant="heading" tone={textTone}>
-          {alert.title}
+          {keepUnitsOnLine(alert.title)}
         </AppText>
         <AppText variant="caption" tone={textTone} numberOfLines={3}>
-          {alert.body}
+          {keepUnitsOnLine(alert.body)}
         </AppText>
       </View>
       {otherCount > 0 && (
@@ -84,7 +94,15 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
 /** The most urgent alert; renders nothing without one. */
 export function ActiveAlertBanner({ style }: Pick<AlertBannerProps, 'style'>): ReactElement | null {
   const { alert, otherCount } = useActiveAlert();
-  return alert ? <AlertRow alert={alert} otherCount={otherCount} style={style} /> : null;
+  // The key makes each alert a control of its own, so a double tap cannot acknowledge the next one.
+  return alert ? (
+    <AlertRow
+      key={`${alert.id}:${alert.isSounding}`}
+      alert={alert}
+      otherCount={otherCount}
+      style={style}
+    />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -11,15 +11,16 @@ import {
   formatFaultAdvice,
   formatFaultEngine,
   formatFaultHeadline,
+  MODULE_LOST_TEXT,
 } from '../../domain/faults/faultText';
 import type { Settings } from '../../domain/settings/settings';
 import { formatClockTime } from '../../domain/time/formatTime';
-import { isDatabaseUnavailable, type StorageState } from '../../store/storageState';
+import { isDatabaseUnavailable, isWriteFailing, type StorageState } from '../../store/storageState';
 import type { TripState } from '../../store/tripState';
 
 /** One line of the banner. Its fields are primitives, so a shallow comparison detects a change. */
 export interface Alert {
-  source: 'fault' | 'anchor' | 'storage' | 'trip';
+  source: 'fault' | 'anchor' | 'module' | 'storage' | 'trip';
   /** The fault's or trip's id; for the other sources, the title. */
   id: string;
   severity: FaultSeverity;
@@ -56,10 +57,18 @@ export function getAnchorAlert(watch: AnchorWatch): Alert | null {
   return { ...message, source: 'anchor', id: message.title, severity: 'critical', isSounding };
 }
 
+export const MODULE_LOST_ALERT: Alert = {
+  ...MODULE_LOST_TEXT,
+  source: 'module',
+  id: MODULE_LOST_TEXT.title,
+  severity: 'warning',
+  isSounding: false,
+};
+
 export function getStorageAlert(storage: StorageState): Alert | null {
   const isUnavailable = isDatabaseUnavailable(storage);
-  const isFailing = storage.isDatabaseWriteFailing || storage.isKeyValueWriteFailing;
-  if (storage.databaseStatus === 'opening' || (!isUnavailable && !isFailing)) return null;
+  if (storage.databaseStatus === 'opening' || (!isUnavailable && !isWriteFailing(storage)))
+    return null;
   const title = isUnavailable ? 'Saved data unavailable' : 'Can’t save to this phone';
   const body = 'Live engine data and alarms still work.';
   return { source: 'storage', id: title, severity: 'warning', isSounding: false, title, body };
@@ -76,13 +85,4 @@ export function getTripAlert({ trips }: TripState): Alert | null {
     title: 'Trip recording was interrupted',
     body: `It is saved up to ${formatClockTime(trip.endedAtMs)}. Tap to see it.`,
   };
-}
-
-const SEVERITY_ORDER: FaultSeverity[] = ['critical', 'warning', 'info'];
-
-export function compareAlertUrgency(left: Alert, right: Alert): number {
-  return (
-    Number(right.isSounding) - Number(left.isSounding) ||
-    SEVERITY_ORDER.indexOf(left.severity) - SEVERITY_ORDER.indexOf(right.severity)
-  );
 }

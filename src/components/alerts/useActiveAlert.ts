@@ -1,11 +1,12 @@
+import { compareUrgency } from '../../domain/faults/fault';
 import { useSetting, useStoreFields, useStoreValue } from '../../hooks/useStoreValue';
 import {
   type Alert,
-  compareAlertUrgency,
   getAnchorAlert,
   getFaultAlert,
   getStorageAlert,
   getTripAlert,
+  MODULE_LOST_ALERT,
 } from './alerts';
 
 /** The most urgent alert of any source, and how many others there are. */
@@ -17,12 +18,15 @@ export function useActiveAlert(): { alert: Alert | undefined; otherCount: number
     fault ? getFaultAlert(fault, tempUnit, engineCount) : null,
   );
   const anchorAlert = useStoreFields('anchorWatch', getAnchorAlert);
+  const moduleAlert = useStoreValue('module', (state) =>
+    state.hasLossNotice ? MODULE_LOST_ALERT : null,
+  );
   const storageAlert = useStoreFields('storage', getStorageAlert);
   const tripAlert = useStoreFields('trips', getTripAlert);
 
   // The sort is stable: a sounding fault, which one tap ends, comes before a sounding anchor alarm.
-  const [alert, ...otherAlerts] = [faultAlert, anchorAlert, storageAlert, tripAlert]
+  const [alert, ...otherAlerts] = [faultAlert, anchorAlert, moduleAlert, storageAlert, tripAlert]
     .filter((candidate) => candidate !== null)
-    .sort(compareAlertUrgency);
+    .sort(compareUrgency);
   return { alert, otherCount: otherAlerts.length + Math.max(0, faultCount - 1) };
 }

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { MapViewContext } from './MapViewContext';
 
-interface SatelliteMapProps extends Omit<MapViewProps, 'placeholderColor'> {
+export interface SatelliteMapProps extends Omit<MapViewProps, 'placeholderColor'> {
   /** What still works on this screen in a build without imagery. */
   noImageryText: string;
 }

@@ -9,7 +9,7 @@ const ENDED_ALARM = {
 it('says when a drift alarm happened and how far the boat went', () => {
   expect(describeEndedAlarm({ ...ENDED_ALARM, cause: 'drift' })).toEqual({
     title: 'The alarm went off at 03:12',
-    body: 'The boat went 72 m from the anchor and was back inside at 03:20.',
+    body: 'The boat went 72 m from the anchor. The alarm ended at 03:20.',
   });
 });
 

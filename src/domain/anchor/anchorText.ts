@@ -1,7 +1,7 @@
 import { formatClockTime } from '../time/formatTime';
 import { METER_UNIT } from '../units/displayUnits';
 import { formatValueWithUnit } from '../units/formatValue';
-import { type ArmedWatch, type EndedAlarm, isCauseSounding } from './anchorWatch';
+import type { ArmedWatch, EndedAlarm } from './anchorWatch';
 
 interface AnchorMessage {
   title: string;
@@ -12,18 +12,24 @@ export function formatMeters(distanceM: number): string {
   return formatValueWithUnit(distanceM, METER_UNIT);
 }
 
-/** Describes the sounding cause, or else the muted one; null without a cause. */
-export function describeAnchorAlarm(armed: ArmedWatch): AnchorMessage | null {
-  const { drift, gpsLost } = armed;
-  const distanceText = formatMeters(armed.lastDistanceM);
-  if (drift !== null && (isCauseSounding(drift) || !isCauseSounding(gpsLost))) {
+/** Null without a cause. While GPS is lost the distance is stale, and the text says so. */
+export function describeAnchorAlarm({
+  drift,
+  gpsLost,
+  lastDistanceM,
+}: ArmedWatch): AnchorMessage | null {
+  const distanceText = `${formatMeters(lastDistanceM)} from the anchor`;
+  if (gpsLost !== null) {
     return {
-      title: 'Anchor dragging',
-      body: `${distanceText} from the anchor, outside since ${formatClockTime(drift.startedAtMs)}`,
+      title: drift ? 'Anchor dragging, GPS lost' : 'GPS lost',
+      body: `Last seen ${distanceText}`,
     };
   }
-  if (gpsLost === null) return null;
-  return { title: 'GPS lost', body: `Last seen ${distanceText} from the anchor` };
+  if (drift === null) return null;
+  return {
+    title: 'Anchor dragging',
+    body: `${distanceText}, outside since ${formatClockTime(drift.startedAtMs)}`,
+  };
 }
 
 export function describeEndedAlarm(endedAlarm: EndedAlarm): AnchorMessage {
@@ -33,7 +39,7 @@ export function describeEndedAlarm(endedAlarm: EndedAlarm): AnchorMessage {
   return endedAlarm.cause === 'drift'
     ? {
         title: `The alarm went off at ${startText}`,
-        body: `The boat went ${distanceText} from the anchor and was back inside at ${endText}.`,
+        body: `The boat went ${distanceText} from the anchor. The alarm ended at ${endText}.`,
       }
     : {
         title: `GPS was lost at ${startText}`,

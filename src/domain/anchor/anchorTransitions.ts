@@ -14,8 +14,6 @@ export const GPS_TIMEOUT_MS = 30_000;
 export const MUTE_DURATION_MS = 60_000;
 const DRIFT_FIX_COUNT = 2;
 
-/** Each function returns `watch` itself when it changes nothing. */
-
 function updateArmed(watch: AnchorWatch, changes: Partial<ArmedWatch>): AnchorWatch {
   return watch.armed === null ? watch : { ...watch, armed: { ...watch.armed, ...changes } };
 }
@@ -73,11 +71,13 @@ function evaluateDrift(armed: ArmedWatch, radiusM: number, fixTimeMs: number): A
   }
   const maximumDistanceM = Math.max(drift.maximumDistanceM, lastDistanceM);
   if (lastDistanceM > radiusM) return { ...armed, drift: { ...drift, maximumDistanceM } };
+  // Until it is dismissed, the report covers every drift, so a small one cannot hide a large one.
+  const earlierReport = armed.endedAlarm?.cause === 'drift' ? armed.endedAlarm : null;
   const endedAlarm = {
     cause: 'drift' as const,
-    startedAtMs: drift.startedAtMs,
+    startedAtMs: earlierReport?.startedAtMs ?? drift.startedAtMs,
     endedAtMs: fixTimeMs,
-    maximumDistanceM,
+    maximumDistanceM: Math.max(maximumDistanceM, earlierReport?.maximumDistanceM ?? 0),
   };
   return { ...armed, drift: null, endedAlarm };
 }
@@ -110,7 +110,7 @@ function expireMute<Cause extends AlarmCause>(cause: Cause | null, nowMs: number
   return isExpired ? { ...cause, mutedAtMs: null } : cause;
 }
 
-/** Raises GPS lost and ends expired mutes. */
+/** Raises GPS lost and ends expired mutes. Returns `watch` itself if neither is due. */
 export function evaluateAnchorTimeouts(watch: AnchorWatch, nowMs: number): AnchorWatch {
   const { armed } = watch;
   if (armed === null) return watch;

@@ -53,8 +53,14 @@ export function isCauseSounding(cause: AlarmCause | null | undefined): boolean {
   return cause?.mutedAtMs === null;
 }
 
-export function getAnchorWatchState({ armed }: AnchorWatch): AnchorWatchState {
+/** True while the watch is alarming or silenced. */
+export function hasAlarmCause({ armed }: AnchorWatch): boolean {
+  return armed !== null && (armed.drift !== null || armed.gpsLost !== null);
+}
+
+export function getAnchorWatchState(watch: AnchorWatch): AnchorWatchState {
+  const { armed } = watch;
   if (armed === null) return 'off';
-  if (armed.drift === null && armed.gpsLost === null) return 'armed';
+  if (!hasAlarmCause(watch)) return 'armed';
   return isCauseSounding(armed.drift) || isCauseSounding(armed.gpsLost) ? 'alarming' : 'silenced';
 }

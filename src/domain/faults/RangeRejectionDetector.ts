@@ -13,18 +13,20 @@ export class RangeRejectionDetector {
     this.consecutiveCountByType[type] += 1;
     if (!isFaultOpen) this.failingTypes.clear();
     const isRepeated = this.consecutiveCountByType[type] >= REJECTION_COUNT_LIMIT;
-    if (!isRepeated && !(isFaultOpen && this.isSuspected(type))) return [];
+    if (!isRepeated && !(isFaultOpen && this.isFailingFrameType(type))) return [];
     this.failingTypes.add(type);
     return [{ code: 'DATA-RANGE', isPresent: true, value: null }];
   }
 
   observeValidFrame(type: EngineFrame['type']): FaultObservation[] {
     this.consecutiveCountByType[type] = 0;
-    return this.isSuspected(type) ? [{ code: 'DATA-RANGE', isPresent: false, value: null }] : [];
+    return this.isFailingFrameType(type)
+      ? [{ code: 'DATA-RANGE', isPresent: false, value: null }]
+      : [];
   }
 
   /** The set is empty for a fault that was restored at launch and has not recurred. */
-  private isSuspected(type: EngineFrame['type']): boolean {
+  private isFailingFrameType(type: EngineFrame['type']): boolean {
     return this.failingTypes.size === 0 || this.failingTypes.has(type);
   }
 }

@@ -50,11 +50,27 @@ export function markAcknowledged(fault: Fault, nowMs: number): Fault {
   };
 }
 
-/** Sounding faults first, then by severity, then the newest first. */
+interface Urgency {
+  isSounding: boolean;
+  severity: FaultSeverity;
+}
+
+/** Sounding first, then by severity. */
+export function compareUrgency(left: Urgency, right: Urgency): number {
+  return (
+    Number(right.isSounding) - Number(left.isSounding) ||
+    RANK_BY_SEVERITY[left.severity] - RANK_BY_SEVERITY[right.severity]
+  );
+}
+
+function getFaultUrgency(fault: Fault): Urgency {
+  return { isSounding: isFaultSounding(fault), severity: getFaultSeverity(fault) };
+}
+
+/** By urgency, then the newest first. */
 export function compareFaultUrgency(left: Fault, right: Fault): number {
   return (
-    Number(isFaultSounding(right)) - Number(isFaultSounding(left)) ||
-    RANK_BY_SEVERITY[getFaultSeverity(left)] - RANK_BY_SEVERITY[getFaultSeverity(right)] ||
+    compareUrgency(getFaultUrgency(left), getFaultUrgency(right)) ||
     right.firstSeenMs - left.firstSeenMs ||
     // Faults from one frame share a time; a fixed order keeps the banner from alternating.
     Number(left.code > right.code) - Number(left.code < right.code) ||

@@ -10,6 +10,11 @@ type TempUnit = Settings['tempUnit'];
 /** No 12 V system charges this high. */
 const MAXIMUM_12_VOLT_READING = 20;
 
+export const MODULE_LOST_TEXT = {
+  title: 'Engine data lost',
+  body: 'Engine alarms are off until the module is back.',
+};
+
 function formatPeakValue({ code, peakValue }: Fault, tempUnit: TempUnit): string | null {
   if (peakValue === null) return null;
   const unit = code === 'COOLANT-HIGH' ? TEMPERATURE_UNITS[tempUnit] : VOLTAGE_UNIT;

@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { usePermissionMessage } from '../../components/permissions/usePermissionMessage';
 import { useTestAlarmButton } from '../../components/useTestAlarmButton';
+import { MAXIMUM_RADIUS_M } from '../../domain/anchor/anchorWatch';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import {
@@ -14,8 +15,9 @@ import {
 import { getCurrentFix } from '../../store/positionState';
 import { ArmButton } from './ArmButton';
 import { SilenceButton } from './SilenceButton';
+import { useAnchorDistanceM } from './useAnchorStatus';
 
-/** Takes the place of the main button that `problem` blocks, so that the fix is always in view. */
+/** Takes the place of the main button that `problem` blocks, so that the resolving action is always in view. */
 function ResolveProblemButton({ problem }: { problem: PermissionProblem }): ReactElement {
   return <Button {...usePermissionMessage(problem).action} variant="primary" size="underWay" />;
 }
@@ -91,6 +93,8 @@ function ArmedActions(): ReactElement {
 export function AnchorActions(): ReactElement {
   const hasAnchor = useStoreValue('anchorWatch', ({ anchor }) => anchor !== null);
   const isArmed = useStoreValue('anchorWatch', ({ armed }) => armed !== null);
+  // No radius reaches the boat from the anchor point of an earlier anchorage.
+  const isAnchorOutdated = (useAnchorDistanceM() ?? 0) > MAXIMUM_RADIUS_M;
   if (isArmed) return <ArmedActions />;
-  return hasAnchor ? <SetActions /> : <NotSetActions />;
+  return hasAnchor && !isAnchorOutdated ? <SetActions /> : <NotSetActions />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { FittedMap } from '../../components/map/FittedMap';
 import { MarkerDisc } from '../../components/map/MarkerDisc';
-import { SatelliteMap } from '../../components/map/SatelliteMap';
 import { useLiveBoatMarker } from '../../components/map/useLiveBoatMarker';
 import type { Coordinate } from '../../domain/navigation/geodesy';
 import { useBoatHeading } from '../../hooks/useBoatHeading';
@@ -17,8 +17,8 @@ const CIRCLE_COLOR_BY_STATUS: Record<AnchorStatus, string> = {
   notSet: MAP_COLORS.unarmed,
   set: MAP_COLORS.unarmed,
   holding: MAP_COLORS.holding,
-  uncertain: MAP_COLORS.uncertain,
-  nearEdge: MAP_COLORS.uncertain,
+  noCurrentFix: MAP_COLORS.uncertain,
+  possiblyOutside: MAP_COLORS.uncertain,
   dragging: MAP_COLORS.outside,
   gpsLost: MAP_COLORS.outside,
 };
@@ -103,7 +103,5 @@ export function AnchorMap({ radiusM, padding }: AnchorMapProps): ReactElement {
         polylines: [],
         circles: [],
       };
-  return (
-    <SatelliteMap {...layers} padding={padding} noImageryText="The anchor alarm still works." />
-  );
+  return <FittedMap {...layers} padding={padding} noImageryText="The anchor alarm still works." />;
 }

@@ -5,6 +5,7 @@ import { BackgroundFailureNotice } from '../../components/permissions/Background
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { MEDIA_VOLUME_REMINDER } from '../../components/useTestAlarmButton';
 import { describeEndedAlarm } from '../../domain/anchor/anchorText';
+import { hasAlarmCause } from '../../domain/anchor/anchorWatch';
 import { isBatteryLow } from '../../domain/anchor/phoneBattery';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
@@ -21,6 +22,7 @@ export function AnchorNotices(): ReactElement {
   const notificationStatus = useStoreValue('permissions', (state) => state.notifications);
   const batteryStatus = useStoreValue('anchorContext', (state) => state.batteryStatus);
   const isTestPlaying = useStoreValue('alarm', (state) => state.isTestPlaying);
+  const hasAlarm = useStoreValue('anchorWatch', hasAlarmCause);
 
   // Background location is first needed for arming, and notifications are requested while arming.
   const showsProblem = problem !== null && (hasAnchor || problem !== 'backgroundLocation');
@@ -46,16 +48,21 @@ export function AnchorNotices(): ReactElement {
         />
       )}
       {isArmed && <BackgroundFailureNotice />}
-      {endedAlarm && (
-        <Notice
-          {...describeEndedAlarm(endedAlarm)}
-          icon="history"
-          onDismiss={() => anchor.dismissEndedAlarm()}
-        />
-      )}
-      {showsNotificationWarning && <PermissionNotice problem="notifications" tone="warning" />}
-      {isArmed && batteryStatus && isBatteryLow(batteryStatus) && (
-        <Notice {...describeLowBattery(batteryStatus)} icon="battery-alert-variant-outline" />
+      {/* During an alarm the map needs the room. */}
+      {!hasAlarm && (
+        <>
+          {endedAlarm && (
+            <Notice
+              {...describeEndedAlarm(endedAlarm)}
+              icon="history"
+              onDismiss={() => anchor.dismissEndedAlarm()}
+            />
+          )}
+          {showsNotificationWarning && <PermissionNotice problem="notifications" tone="warning" />}
+          {isArmed && batteryStatus && isBatteryLow(batteryStatus) && (
+            <Notice {...describeLowBattery(batteryStatus)} icon="battery-alert-variant-outline" />
+          )}
+        </>
       )}
     </>
   );

@@ -20,8 +20,8 @@ const APPEARANCE_BY_STATUS: Record<AnchorStatus, { title: string; icon: IconName
   notSet: { title: 'Anchor alarm', icon: 'anchor', tone: 'primary' },
   set: { title: 'Not armed', icon: 'shield-off-outline', tone: 'primary' },
   holding: { title: 'Holding', icon: 'shield-check', tone: 'success' },
-  uncertain: { title: 'Weak GPS', icon: 'alert', tone: 'warning' },
-  nearEdge: { title: 'At the edge', icon: 'alert', tone: 'warning' },
+  noCurrentFix: { title: 'Weak GPS', icon: 'alert', tone: 'warning' },
+  possiblyOutside: { title: 'May be outside', icon: 'alert', tone: 'warning' },
   dragging: { title: 'Outside the circle', icon: 'alert-octagon', tone: 'critical' },
   gpsLost: { title: 'GPS lost', icon: 'crosshairs-off', tone: 'critical' },
 };

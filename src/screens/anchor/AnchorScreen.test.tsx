@@ -66,6 +66,66 @@ it('applies a screen reader’s adjustment of the radius at once', async () => {
   expect(app.services.stores.anchorWatch.getState().radiusM).toBe(35);
 });
 
+it.each([
+  ['Cancel', 40],
+  ['Widen', 420],
+])(
+  'after a slider jump while armed, "%s" leaves a radius of %i m',
+  async (answer, expectedRadiusM) => {
+    const { app } = await renderArmedWatch();
+
+    await runInAct(() => fireEvent(getSlider('Radius'), 'slidingComplete', 420));
+    await pressControl(answer);
+
+    expect(app.services.stores.anchorWatch.getState().radiusM).toBe(expectedRadiusM);
+  },
+);
+
+it('offers to set the anchor again at another anchorage', async () => {
+  const { app } = await renderArmedWatch();
+  await runInAct(() => app.services.anchor.disarmAnchorWatch());
+
+  await runInAct(() => sendFixesAt(app, 3000));
+
+  expect(screen.getByRole('button', { name: 'Set anchor here' })).toBeEnabled();
+});
+
+it('fits the circle again on Recenter after a pan', async () => {
+  const { map } = await renderArmedWatch();
+  await runInAct(() => map.panMap());
+
+  await pressControl('Recenter');
+
+  expect(map.getProps().camera.mode).toBe('fit');
+});
+
+it('marks the distance as stale when GPS is lost during a drift', async () => {
+  const { app } = await renderArmedWatch();
+  await runInAct(() => sendFixesAt(app, 60, 2));
+
+  await runInAct(() => app.advanceTime(30_000));
+
+  expect(screen.getByText('Last seen 60 m from the anchor')).toBeOnTheScreen();
+});
+
+it('reports the larger of two drifts that ended by themselves', async () => {
+  const { app } = await renderArmedWatch();
+
+  for (const distanceM of [150, 20, 47, 20]) await runInAct(() => sendFixesAt(app, distanceM, 2));
+
+  expect(screen.getByText(/The boat went 150 m/)).toBeOnTheScreen();
+});
+
+it('silences an alarm even if Test alarm was pressed during it', async () => {
+  const { app } = await renderArmedWatch();
+  await runInAct(() => sendFixesAt(app, 60, 2));
+  await pressControl('Test alarm');
+
+  await pressControl('Silence for 60 s');
+
+  expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(false);
+});
+
 it('disables Silence while nothing sounds', async () => {
   await renderArmedWatch();
 

@@ -17,7 +17,7 @@ it.each([
   [{ backgroundLocation: 'denied' }, 'Allow location all the time'],
   [{ isLocationPrecise: false }, 'Precise location needed'],
 ])(
-  'gives way to an explanation and a link to settings with %j',
+  'is replaced by an explanation and a link to settings with %j',
   async (permissions, expectedTitle) => {
     const app = await renderSetAnchor();
 
@@ -51,6 +51,31 @@ it.each([
   expect(getWatchState(app)).toBe(expectedState);
 });
 
+describe('when the fix expires behind a question', () => {
+  async function confirmAfterFixExpired() {
+    const app = await renderSetAnchor();
+    await runInAct(() => sendFixesAt(app, 43));
+    await pressControl('Arm');
+    await runInAct(() => app.advanceTime(11_000));
+    await pressControl('Arm anyway');
+    return app;
+  }
+
+  it('says that the watch is not armed yet', async () => {
+    await confirmAfterFixExpired();
+
+    expect(screen.getByText('Not armed yet')).toBeOnTheScreen();
+  });
+
+  it('arms at the next fix', async () => {
+    const app = await confirmAfterFixExpired();
+
+    await runInAct(() => sendFixesAt(app, 43));
+
+    expect(getWatchState(app)).toBe('armed');
+  });
+});
+
 it('warns of a phone battery under 30 %', async () => {
   const app = await renderSetAnchor();
   app.adapters.phoneBattery.status = { levelPct: 22, isCharging: false };
@@ -60,7 +85,7 @@ it('warns of a phone battery under 30 %', async () => {
   expect(screen.getByText('Phone battery at 22 %')).toBeOnTheScreen();
 });
 
-it('requests notifications on the way to arming', async () => {
+it('requests notifications before arming', async () => {
   const app = await renderSetAnchor({ permissions: { notifications: 'requestable' } });
 
   await pressControl('Arm');

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -10,12 +10,19 @@ import { type ArmingQuestion, getArmingQuestions } from './armingQuestions';
 /** Asks each arming question in turn, then arms the watch. */
 export function ArmButton(): ReactElement {
   const services = useServices();
-  const hasFix = useStoreValue('position', (state) => getCurrentFix(state) !== null);
+  const fix = useStoreValue('position', getCurrentFix);
   const [[question, ...laterQuestions], setQuestions] = useState<ArmingQuestion[]>([]);
+  const [isArmingRequested, setIsArmingRequested] = useState(false);
+
+  // The fix can expire behind a question or a system prompt, so each new one tries again.
+  // This component unmounts once the watch is armed.
+  useEffect(() => {
+    if (isArmingRequested) services.anchor.armAnchorWatch();
+  }, [fix, isArmingRequested, services]);
 
   function continueArming(remainingQuestions: ArmingQuestion[]): void {
     setQuestions(remainingQuestions);
-    if (remainingQuestions.length === 0) services.anchor.armAnchorWatch();
+    setIsArmingRequested(remainingQuestions.length === 0);
   }
 
   async function startArming(): Promise<void> {
@@ -42,7 +49,7 @@ export function ArmButton(): ReactElement {
         icon="shield-check"
         variant="primary"
         size="underWay"
-        isDisabled={!hasFix}
+        isDisabled={fix === null}
         onPress={() => void startArming()}
       />
       {question && (
@@ -57,6 +64,13 @@ export function ArmButton(): ReactElement {
             applyRefusal && { label: 'Not now', onPress: () => declineOffer(applyRefusal) }
           }
           onCancel={() => setQuestions([])}
+        />
+      )}
+      {isArmingRequested && fix === null && (
+        <Dialog
+          title="Not armed yet"
+          body="Waiting for a GPS position. The watch arms as soon as there is one."
+          onCancel={() => setIsArmingRequested(false)}
         />
       )}
     </>

@@ -1,15 +1,19 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppSlider } from '../../components/AppSlider';
 import { AppText } from '../../components/AppText';
+import { Dialog } from '../../components/Dialog';
 import { StepButton } from '../../components/StepButton';
 import { formatMeters } from '../../domain/anchor/anchorText';
 import { MAXIMUM_RADIUS_M, MINIMUM_RADIUS_M } from '../../domain/anchor/anchorWatch';
 import { useServices } from '../../hooks/useServices';
+import { useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 
 const RADIUS_STEP_M = 5;
+/** One stray touch on the slider can multiply the radius, which would all but disarm the watch. */
+const CONFIRMED_GROWTH_FACTOR = 2;
 
 interface RadiusControlProps {
   radiusM: number;
@@ -20,11 +24,27 @@ interface RadiusControlProps {
 export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): ReactElement {
   const { anchor } = useServices();
   const isDraggingRef = useRef(false);
+  const armedRadiusM = useStoreValue('anchorWatch', (watch) => watch.armed && watch.radiusM);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function endChange(): void {
+    setIsConfirming(false);
+    onDraftChange(null);
+  }
+
+  function applyRadius(value: number): void {
+    anchor.setRadius(value);
+    endChange();
+  }
 
   function commitRadius(value: number): void {
     isDraggingRef.current = false;
-    anchor.setRadius(value);
-    onDraftChange(null);
+    if (armedRadiusM !== null && value > armedRadiusM * CONFIRMED_GROWTH_FACTOR) {
+      onDraftChange(value);
+      setIsConfirming(true);
+    } else {
+      applyRadius(value);
+    }
   }
 
   return (
@@ -62,6 +82,14 @@ export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): R
         isDisabled={radiusM >= MAXIMUM_RADIUS_M}
         onStep={() => commitRadius(radiusM + RADIUS_STEP_M)}
       />
+      {isConfirming && (
+        <Dialog
+          title={`Widen the circle to ${formatMeters(radiusM)}?`}
+          body="The watch is armed, and the boat could drift that far before the alarm sounds."
+          confirmButton={{ label: 'Widen', onPress: () => applyRadius(radiusM) }}
+          onCancel={endChange}
+        />
+      )}
     </View>
   );
 }

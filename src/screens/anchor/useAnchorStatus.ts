@@ -1,19 +1,18 @@
-import { type AnchorWatch, isCauseSounding } from '../../domain/anchor/anchorWatch';
+import type { AnchorWatch } from '../../domain/anchor/anchorWatch';
 import { getDistanceM } from '../../domain/navigation/geodesy';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { getCurrentFix } from '../../store/positionState';
 
 export type AnchorStatus =
-  'notSet' | 'set' | 'holding' | 'uncertain' | 'nearEdge' | 'dragging' | 'gpsLost';
+  'notSet' | 'set' | 'holding' | 'noCurrentFix' | 'possiblyOutside' | 'dragging' | 'gpsLost';
 
 function getAnchorStatus({ anchor, armed, radiusM }: AnchorWatch, hasFix: boolean): AnchorStatus {
   if (armed === null) return anchor === null ? 'notSet' : 'set';
-  if (isCauseSounding(armed.drift)) return 'dragging';
   if (armed.gpsLost !== null) return 'gpsLost';
   if (armed.drift !== null) return 'dragging';
-  if (!hasFix) return 'uncertain';
+  if (!hasFix) return 'noCurrentFix';
   // Beyond the radius, but not yet by more than the fix's accuracy.
-  return armed.lastDistanceM > radiusM ? 'nearEdge' : 'holding';
+  return armed.lastDistanceM > radiusM ? 'possiblyOutside' : 'holding';
 }
 
 export function useAnchorStatus(): AnchorStatus {

@@ -62,6 +62,15 @@ it('reports a sensor that sends nothing for 10 s', async () => {
   expect(screen.getByText('No pressure readings')).toBeOnTheScreen();
 });
 
+it('keeps the chart while the sensor is silent', async () => {
+  const { app } = await renderApp(ROUTE);
+  await runInAct(() => app.adapters.pressureSensor.emitPressure(1013.2));
+
+  await runInAct(() => app.advanceTime(130_000));
+
+  expect(screen.getByText('Last 24 hours')).toBeOnTheScreen();
+});
+
 it('starts the sensor only after the user allows motion access', async () => {
   const { app } = await renderAppWithPermissions(ROUTE, { motion: 'requestable' });
   expect(app.adapters.pressureSensor.listeners.size).toBe(0);

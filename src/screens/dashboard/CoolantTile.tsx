@@ -12,7 +12,7 @@ import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { CoolantTrend } from './CoolantTrend';
 import { TileFrame } from './TileFrame';
-import { useEngineReading, useHasOpenFault } from './useEngineReading';
+import { NO_DATA_CAPTION, useEngineReading, useHasOpenFault } from './useEngineReading';
 
 const APPEARANCE_BY_STATUS = {
   normal: { icon: 'coolant-temperature', tone: undefined, notePrefix: 'Alarm at' },
@@ -29,7 +29,10 @@ export function CoolantTile(): ReactElement {
     getCoolantStatus(sample.coolantC, coolantWarnC, hasOpenFault),
   );
   const { icon, tone, notePrefix } = APPEARANCE_BY_STATUS[status];
-  const note = `${notePrefix} ${formatValueWithUnit(coolantWarnC, unit)}`;
+  const isUnprotected = caption === NO_DATA_CAPTION && status === 'normal';
+  const note = isUnprotected
+    ? 'No alarm without data'
+    : `${notePrefix} ${formatValueWithUnit(coolantWarnC, unit)}`;
   const isLandscape = useIsLandscape();
 
   return (

@@ -27,6 +27,14 @@ describe('engine tiles', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
+  it('promises no coolant alarm while the engine sends no coolant value', async () => {
+    const app = await renderConnectedApp('/');
+
+    await runInAct(() => app.sendRapidFrame({ rpm: 3200 }));
+
+    expect(screen.getByText('No alarm without data')).toBeOnTheScreen();
+  });
+
   it('keeps the true number above rpmMax', async () => {
     const app = await renderConnectedApp('/');
 
@@ -81,11 +89,18 @@ describe('speed tile', () => {
     expect(screen.getByLabelText('Speed, No GPS')).toBeOnTheScreen();
   });
 
-  it('says why before it requests the location permission', async () => {
+  it('requests nothing before it has said why it needs location', async () => {
     const { app } = await renderAppWithPermissions('/', { location: 'requestable' });
 
     await pressControl('Speed, Allow location');
+
     expect(app.adapters.permissions.requestedNames).toEqual([]);
+  });
+
+  it('requests location from its explanation', async () => {
+    const { app } = await renderAppWithPermissions('/', { location: 'requestable' });
+    await pressControl('Speed, Allow location');
+
     await runInAct(() => fireEvent.press(screen.getByLabelText('Allow location')));
 
     expect(app.adapters.permissions.requestedNames).toEqual(['location']);

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
+import { SEVERITY_APPEARANCE } from '../../components/severityAppearance';
 import { formatEngineName } from '../../domain/engine/engineState';
+import { getFaultSeverity } from '../../domain/faults/fault';
 import { useServices } from '../../hooks/useServices';
 import { useStoreFields, useStoreValue } from '../../hooks/useStoreValue';
 
@@ -13,19 +15,22 @@ export function EngineSelector(): ReactElement | null {
   const { engine } = useServices();
   const engineInstances = useStoreValue('engine', (state) => state.engineInstances);
   const selectedInstance = useStoreValue('engine', (state) => state.selectedInstance);
-  const faultyInstances = useStoreFields('faults', ({ currentFaults }) =>
-    currentFaults.map(({ engineInstance }) => engineInstance),
+  const severities = useStoreFields('faults', ({ currentFaults }) =>
+    engineInstances.map((instance) => {
+      const mostUrgentFault = currentFaults.find((fault) => fault.engineInstance === instance);
+      return mostUrgentFault && getFaultSeverity(mostUrgentFault);
+    }),
   );
   if (engineInstances.length < 2) return null;
 
-  const options = engineInstances.map((instance): SegmentOption<number> => {
+  const options = engineInstances.map((instance, index): SegmentOption<number> => {
     const name = formatEngineName(instance);
-    const hasFault = faultyInstances.includes(instance);
+    const severity = severities[index];
     return {
       value: instance,
       label: engineInstances.length > MAXIMUM_NAMED_ENGINE_COUNT ? String(instance + 1) : name,
-      spokenLabel: hasFault ? `${name}, has a fault` : name,
-      icon: hasFault ? 'alert' : undefined,
+      spokenLabel: severity ? `${name}, has a fault` : name,
+      badge: severity && SEVERITY_APPEARANCE[severity],
     };
   });
   return (

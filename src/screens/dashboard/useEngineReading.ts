@@ -1,9 +1,12 @@
 import type { EngineField } from '../../domain/engine/engineState';
+import type { FaultCode } from '../../domain/faults/faultCatalog';
 import type { DisplayUnit } from '../../domain/units/displayUnits';
 import { formatValue, MISSING_VALUE_TEXT } from '../../domain/units/formatValue';
-import type { FaultCode } from '../../domain/faults/faultCatalog';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { findOpenFault } from '../../store/faultState';
+
+/** A module is connected, but its engine does not send the field. */
+export const NO_DATA_CAPTION = 'No data';
 
 export interface Reading {
   valueText: string;
@@ -16,7 +19,7 @@ export interface Reading {
 export function useEngineReading(field: EngineField, unit: DisplayUnit): Reading {
   const valueText = useStoreValue('engine', ({ sample }) => formatValue(sample[field], unit));
   const isConnected = useStoreValue('module', (state) => state.monitoringStatus === 'connected');
-  const missingCaption = isConnected ? 'No data' : 'No module';
+  const missingCaption = isConnected ? NO_DATA_CAPTION : 'No module';
   return { valueText, unit, caption: valueText === MISSING_VALUE_TEXT ? missingCaption : null };
 }
 

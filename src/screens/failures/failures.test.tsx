@@ -100,6 +100,6 @@ describe('a database with a newer schema', () => {
     await pressControl('Delete saved data');
     await pressControl('Delete');
 
-    expect(screen.getByText('Everything is saved')).toBeOnTheScreen();
+    expect(screen.getByText('Saved data deleted')).toBeOnTheScreen();
   });
 });

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SEVERITY_APPEARANCE } from '../../components/severityAppearance';
-import { type Fault, isFaultCurrent, isFaultSounding } from '../../domain/faults/fault';
+import { isFaultCurrent, isFaultOpen, isFaultSounding } from '../../domain/faults/fault';
 import { FAULT_CATALOG } from '../../domain/faults/faultCatalog';
+import type { TrackedFault } from '../../domain/faults/faultLifecycle';
 import {
   formatFaultAdvice,
   formatFaultEngine,
@@ -19,7 +20,7 @@ import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { getTintColor } from '../../theme/palettes';
 
-export function FaultDetails({ fault }: { fault: Fault }): ReactElement {
+export function FaultDetails({ fault }: { fault: TrackedFault }): ReactElement {
   const palette = usePalette();
   const tempUnit = useSetting('tempUnit');
   const engineCount = useStoreValue('engine', ({ engineInstances }) => engineInstances.length);
@@ -51,6 +52,11 @@ export function FaultDetails({ fault }: { fault: Fault }): ReactElement {
           </View>
         </View>
         {description !== null && <AppText>{description}</AppText>}
+        {isFaultOpen(fault) && fault.recovery && (
+          <AppText variant="control" tone="success">
+            Back to normal, clearing…
+          </AppText>
+        )}
         <View>
           <AppText variant="caption" tone="secondary">
             {tags.filter(Boolean).join(' · ')}

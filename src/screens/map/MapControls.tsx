@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { RecenterButton } from '../../components/map/RecenterButton';
 import type { Trip } from '../../domain/trips/trip';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useServices } from '../../hooks/useServices';
+import { useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { MapNotices } from './MapNotices';
 import { OrientationButton } from './OrientationButton';
-import { RecenterButton } from './RecenterButton';
 import { RecordControl } from './RecordControl';
 import { SpeedCard } from './SpeedCard';
 import { TripStoppedNotice } from './TripStoppedNotice';
@@ -31,6 +32,7 @@ export function MapControls({
   style,
 }: MapControlsProps): ReactElement {
   const hasImagery = useServices().deviceProfile.mapProvider !== null;
+  const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
   const [stopResult, setStopResult] = useState<{ trip: Trip | null } | null>(null);
   return (
     <View style={[styles.controls, style]}>
@@ -41,7 +43,7 @@ export function MapControls({
         )}
       </View>
       <View style={[styles.notices, useIsLandscape() && styles.noticesBesideSpeed]}>
-        {stopResult ? (
+        {stopResult && !isRecording ? (
           <TripStoppedNotice trip={stopResult.trip} onClose={() => setStopResult(null)} />
         ) : (
           <MapNotices isHeadingMissing={isHeadingUp && !hasHeading} />

@@ -5,7 +5,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 
-/** Shows `children` while Bluetooth can be used, and otherwise what stands in the way. */
+/** Shows `children` while Bluetooth can be used, and otherwise the blocking state. */
 export function BluetoothGate({ children }: PropsWithChildren): ReactNode {
   const { permissions } = useServices();
   const isAllowed = useStoreValue('permissions', ({ bluetooth }) => bluetooth === 'granted');

@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
 import { Footnote } from '../../components/Footnote';
 import type { Message } from '../../components/Message';
 import { Notice } from '../../components/Notice';
@@ -43,6 +44,11 @@ export function NearbyModules(): ReactElement {
   const { module, scan } = useServices();
   const rememberedModuleId = useSetting('rememberedModuleId');
   const { scanStatus, discoveredModules } = useStoreValue('scan', (state) => state);
+  const hasEngineData = useStoreValue(
+    'engine',
+    ({ engineInstances }) => engineInstances.length > 0,
+  );
+  const [replacement, setReplacement] = useState<DiscoveredModule | null>(null);
   useFocusEffect(
     useCallback(() => {
       scan.startScan();
@@ -51,6 +57,7 @@ export function NearbyModules(): ReactElement {
   );
 
   function connectModule(discoveredModule: DiscoveredModule): void {
+    setReplacement(null);
     scan.stopScan();
     module.connectModule(discoveredModule);
   }
@@ -76,12 +83,24 @@ export function NearbyModules(): ReactElement {
         <>
           <RowList>
             {otherModules.map((other) => (
-              <ModuleRow key={other.id} module={other} onPress={() => connectModule(other)} />
+              <ModuleRow
+                key={other.id}
+                module={other}
+                onPress={() => (hasEngineData ? setReplacement(other) : connectModule(other))}
+              />
             ))}
           </RowList>
           <Footnote>Don’t see your module? {SEARCH_ADVICE}</Footnote>
           {!isScanning && <Button label="Scan again" onPress={() => scan.startScan()} />}
         </>
+      )}
+      {replacement && (
+        <Dialog
+          title="Switch to this module?"
+          body="Telltale forgets the current module, stops watching its engine and clears its active faults."
+          confirmButton={{ label: 'Switch module', onPress: () => connectModule(replacement) }}
+          onCancel={() => setReplacement(null)}
+        />
       )}
     </>
   );

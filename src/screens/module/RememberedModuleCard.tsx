@@ -10,7 +10,8 @@ import { Panel } from '../../components/Panel';
 import { Statistic } from '../../components/Statistic';
 import { formatNumber, MISSING_VALUE_TEXT } from '../../domain/units/formatValue';
 import { useServices } from '../../hooks/useServices';
-import { useStoreFields, useStoreValue } from '../../hooks/useStoreValue';
+import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
+import type { ModuleState } from '../../store/moduleState';
 import { SPACING } from '../../theme/metrics';
 
 const SIGNAL_UNIT = { symbol: 'dBm', spokenName: 'decibel-milliwatts' };
@@ -32,9 +33,23 @@ const APPEARANCE_BY_STATUS = {
     label: 'No engine data',
     hint: 'This device connects but sends no engine data. Switch the ignition on, or pick another module.',
   },
+  noBluetooth: {
+    icon: 'bluetooth-off',
+    tone: 'warning',
+    label: 'Waiting for Bluetooth',
+    hint: null,
+  },
 } as const;
 
-/** Apart from the card, because the counts change with every frame. */
+function getCardStatus(
+  state: ModuleState,
+  isBluetoothOn: boolean,
+): keyof typeof APPEARANCE_BY_STATUS {
+  if (state.monitoringStatus !== 'idle' && !isBluetoothOn) return 'noBluetooth';
+  return state.isLinkSilent ? 'silent' : state.monitoringStatus;
+}
+
+/** A separate component, because the counts change with every frame. */
 function LinkStatistics(): ReactElement {
   const { rssiDbm, frameCount, rejectedFrameCount } = useStoreValue('module', (state) => state);
   const signalText = rssiDbm === null ? MISSING_VALUE_TEXT : formatNumber(rssiDbm, 0);
@@ -50,12 +65,14 @@ function LinkStatistics(): ReactElement {
 export function RememberedModuleCard(): ReactElement {
   const { module } = useServices();
   const [isConfirmingForget, setIsConfirmingForget] = useState(false);
-  const { name, status } = useStoreFields('module', (state) => ({
-    name: state.moduleName ?? 'Engine module',
-    status: state.isLinkSilent ? ('silent' as const) : state.monitoringStatus,
-  }));
-  // Without Bluetooth, the message under the card names the cause instead.
+  const moduleId = useSetting('rememberedModuleId');
+  const connectedName = useStoreValue('module', ({ moduleName }) => moduleName);
+  const advertisedName = useStoreValue(
+    'scan',
+    (state) => state.discoveredModules.find(({ id }) => id === moduleId)?.name,
+  );
   const isBluetoothOn = useStoreValue('scan', ({ bluetoothState }) => bluetoothState === 'on');
+  const status = useStoreValue('module', (state) => getCardStatus(state, isBluetoothOn));
   const { icon, tone, label, hint } = APPEARANCE_BY_STATUS[status];
 
   return (
@@ -64,20 +81,21 @@ export function RememberedModuleCard(): ReactElement {
         <IconBadge icon={icon} tone={tone} />
         <View style={styles.name}>
           <AppText variant="heading" numberOfLines={2}>
-            {name}
+            {connectedName ?? advertisedName ?? 'Engine module'}
           </AppText>
           <AppText variant="control" tone={tone} aria-live="polite">
             {label}
           </AppText>
         </View>
       </View>
-      {hint !== null && isBluetoothOn && <AppText tone="secondary">{hint}</AppText>}
+      {hint !== null && <AppText tone="secondary">{hint}</AppText>}
       <LinkStatistics />
       <ButtonRow
         buttons={[
           {
             label: 'Reconnect',
             variant: status === 'idle' ? 'primary' : 'secondary',
+            isDisabled: !isBluetoothOn,
             onPress: () => module.reconnectModule(),
           },
           status !== 'idle' && { label: 'Disconnect', onPress: () => module.disconnectModule() },

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { createBoatMarker } from '../../components/map/createBoatMarker';
 import { createOutlinedLines, TRACK_WIDTH } from '../../components/map/createOutlinedLines';
+import { FittedMap } from '../../components/map/FittedMap';
 import { MarkerLabel } from '../../components/map/MarkerLabel';
-import { SatelliteMap } from '../../components/map/SatelliteMap';
 import type { Coordinate } from '../../domain/navigation/geodesy';
 import type { ReplayFrame, ReplayTrack } from '../../domain/trips/replay';
 import type { MapMarker, MapViewProps } from '../../platform/MapView';
@@ -12,6 +12,8 @@ import { MAP_COLORS } from '../../theme/mapColors';
 import { RADIUS } from '../../theme/metrics';
 
 const START_DOT_SIZE = 14;
+/** With the map's own margin, keeps the boat's label on screen at the track's edges. */
+const LABEL_MARGIN = 44;
 
 function createStartMarker(coordinate: Coordinate): MapMarker {
   return {
@@ -57,9 +59,13 @@ export function ReplayMap({ track, frame, markerText, padding }: ReplayMapProps)
   ].filter(({ coordinates }) => coordinates.length > 1);
 
   return (
-    <SatelliteMap
+    <FittedMap
       camera={{ mode: 'fit', bounds: track.bounds }}
-      padding={padding}
+      padding={{
+        ...padding,
+        left: padding.left + LABEL_MARGIN,
+        right: padding.right + LABEL_MARGIN,
+      }}
       markers={[
         createStartMarker(track.points[0]),
         createBoatMarker(coordinate, headingDeg, point !== null),

@@ -108,7 +108,7 @@ describe('Delete all data', () => {
     await pressControl('Delete all data');
 
     expect(
-      screen.getByText('This also stops the anchor watch and the trip recording.'),
+      screen.getByText('This also stops: the anchor watch, the trip recording.'),
     ).toBeOnTheScreen();
   });
 

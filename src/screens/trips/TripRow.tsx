@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -31,24 +31,37 @@ const ACTIONS = [
 
 const ACCESSIBILITY_ACTIONS = ACTIONS.map(({ name, label }) => ({ name, label }));
 
+export type RowRef = RefObject<SwipeableMethods | null>;
+
 interface TripRowProps {
+  /** The list's one swiped row. */
+  swipedRowRef: RefObject<RowRef | null>;
   trip: Trip;
   onRename: (trip: Trip) => void;
   onDelete: (trip: Trip) => void;
 }
 
 export const TripRow = memo(function TripRow({
+  swipedRowRef,
   trip,
   onRename,
   onDelete,
 }: TripRowProps): ReactElement {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A tap on a swiped row only closes it.
-  const isSwipedRef = useRef(false);
 
+  // A tap on a swiped row only closes it.
   function openReplay(): void {
-    if (!isSwipedRef.current) router.navigate(`/trips/${trip.id}`);
+    if (swipedRowRef.current !== swipeableRef) router.navigate(`/trips/${trip.id}`);
+  }
+
+  function markSwiped(): void {
+    if (swipedRowRef.current !== swipeableRef) swipedRowRef.current?.current?.close();
+    swipedRowRef.current = swipeableRef;
+  }
+
+  function markClosed(): void {
+    if (swipedRowRef.current === swipeableRef) swipedRowRef.current = null;
   }
 
   function runAction(actionName: string): void {
@@ -81,8 +94,8 @@ export const TripRow = memo(function TripRow({
       containerStyle={styles.row}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableOpenStartDrag={markSwiped}
+      onSwipeableClose={markClosed}
     >
       {/* The opaque panel is outside the pressable, so that its pressed state hides the actions. */}
       <Panel>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ValueText } from '../../components/ValueText';
+import { suppressSpeedNoise } from '../../domain/navigation/fix';
 import { formatDuration } from '../../domain/time/formatTime';
 import { getTripDurationMs, type Trip } from '../../domain/trips/trip';
 import { DISTANCE_UNITS, SPEED_UNITS } from '../../domain/units/displayUnits';
@@ -39,7 +40,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
             fontSize={FIGURE_FONT_SIZE}
           />
           <ValueText
-            valueText={formatValue(trip.maxSpeedMs, speedUnit)}
+            valueText={formatValue(suppressSpeedNoise(trip.maxSpeedMs), speedUnit)}
             unitSymbol={`${speedUnit.symbol} max`}
             fontSize={FIGURE_FONT_SIZE}
           />

@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { SectionList } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
@@ -15,7 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import { useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { RenameTripDialog } from './RenameTripDialog';
-import { TripRow } from './TripRow';
+import { type RowRef, TripRow } from './TripRow';
 
 function NoTripsMessage(): ReactElement {
   const databaseStatus = useStoreValue('storage', (state) => state.databaseStatus);
@@ -59,6 +59,7 @@ export function TripsScreen(): ReactElement {
   const services = useServices();
   const trips = useStoreValue('trips', (state) => state.trips);
   const sections = useMemo(() => groupByMonth(trips), [trips]);
+  const swipedRowRef = useRef<RowRef>(null);
   const [tripToRename, setTripToRename] = useState<Trip | null>(null);
   const [tripToDelete, setTripToDelete] = useState<Trip | null>(null);
 
@@ -73,7 +74,12 @@ export function TripsScreen(): ReactElement {
         sections={sections}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <TripRow trip={item} onRename={setTripToRename} onDelete={setTripToDelete} />
+          <TripRow
+            swipedRowRef={swipedRowRef}
+            trip={item}
+            onRename={setTripToRename}
+            onDelete={setTripToDelete}
+          />
         )}
         renderSectionHeader={({ section }) => <SectionHeader title={section.key} />}
         stickySectionHeadersEnabled={false}

@@ -5,7 +5,7 @@ import { setChangedState } from '../../store/setChangedState';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 const TEST_DURATION_MS = 4000;
-const ANSWER_TIMEOUT_MS = 10_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
 /** Keeps the player and the vibrator in the state that the stores call for. */
 export class AlarmService {
@@ -57,6 +57,8 @@ export class AlarmService {
     const { alarmSound } = stores.settings.getState();
     const { currentFaults } = stores.faults.getState();
     const alarmLoop = selectAlarmLoop(currentFaults, stores.anchorWatch.getState(), alarmSound);
+    // A real alarm ends the test, which would otherwise outlast Silence or an acknowledgement.
+    if (alarmLoop !== null) this.testStartedAtMs = null;
     const isTestPlaying = this.testStartedAtMs !== null;
     const audibleLoop = alarmLoop ?? (isTestPlaying ? alarmSound : null);
 
@@ -66,7 +68,8 @@ export class AlarmService {
     this.alarmStartedAtMs = alarmLoop === null ? null : (this.alarmStartedAtMs ?? nowMs);
     const mayBeInaudible =
       this.alarmStartedAtMs !== null &&
-      (!isPlaybackAccepted || getElapsedMs(this.alarmStartedAtMs, nowMs) >= ANSWER_TIMEOUT_MS);
+      (!isPlaybackAccepted ||
+        getElapsedMs(this.alarmStartedAtMs, nowMs) >= ACKNOWLEDGEMENT_TIMEOUT_MS);
     setChangedState(stores.alarm, { isTestPlaying, mayBeInaudible });
   }
 

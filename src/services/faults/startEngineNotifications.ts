@@ -1,6 +1,10 @@
 import { type Fault, isFaultSounding } from '../../domain/faults/fault';
 import { FAULT_CATALOG } from '../../domain/faults/faultCatalog';
-import { formatFaultEngine, formatFaultHeadline } from '../../domain/faults/faultText';
+import {
+  formatFaultEngine,
+  formatFaultHeadline,
+  MODULE_LOST_TEXT,
+} from '../../domain/faults/faultText';
 import {
   ManagedNotification,
   needsAlarmNotification,
@@ -11,8 +15,7 @@ import type { ServiceContext } from '../runtime/ServiceContext';
 const MODULE_LOST_REQUEST: NotificationRequest = {
   kind: 'warning',
   cause: 'lost',
-  title: 'Engine data lost',
-  body: 'The module stopped sending, so engine alarms are off until it is back.',
+  ...MODULE_LOST_TEXT,
 };
 
 /** Notifies of critical faults, impossible readings and a lost module. */
@@ -52,12 +55,9 @@ export function startEngineNotifications(context: ServiceContext): void {
 
   stores.faults.subscribe(syncFaultNotifications);
   ticker.addTickListener(syncFaultNotifications);
-  stores.module.subscribe(({ monitoringStatus }, previous) => {
-    if (monitoringStatus === previous.monitoringStatus) return;
-    const isLostInBackground =
-      monitoringStatus === 'lost' &&
-      previous.monitoringStatus === 'connected' &&
-      !stores.app.getState().isForeground;
+  stores.module.subscribe(({ hasLossNotice }, previous) => {
+    if (hasLossNotice === previous.hasLossNotice) return;
+    const isLostInBackground = hasLossNotice && !stores.app.getState().isForeground;
     lostNotification.syncNotification(isLostInBackground ? MODULE_LOST_REQUEST : null);
   });
 }

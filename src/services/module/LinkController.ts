@@ -10,7 +10,7 @@ interface LinkListeners {
   onFailure(wasOpen: boolean): void;
 }
 
-/** Owns the one BLE link, so that attempts never overlap and a replaced link is never heard from. */
+/** Owns the one BLE link, so that attempts never overlap and a replaced link's callbacks are ignored. */
 export class LinkController {
   status: 'closed' | 'opening' | 'open' = 'closed';
   /** Identifies the current attempt; callbacks of earlier ones are ignored. */

@@ -6,6 +6,8 @@ import { RETRY_INTERVAL_MS, type ServiceContext } from '../runtime/ServiceContex
 import { LinkController } from './LinkController';
 
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
+/** At most `RETRY_INTERVAL_MS`, after which a retry replaces the silent link. */
+const SILENT_LINK_TIMEOUT_MS = 5000;
 /** In the background one attempt stays pending, so this many failures are retried at once. */
 const IMMEDIATE_RETRY_LIMIT = 3;
 
@@ -65,7 +67,10 @@ export class ModuleConnection {
 
   private enterStatus(monitoringStatus: ModuleState['monitoringStatus']): void {
     this.statusTimeMs = this.context.clock.getTimeMs();
-    setChangedState(this.context.stores.module, { monitoringStatus });
+    const previousStatus = this.getStatus();
+    if (monitoringStatus === previousStatus) return;
+    const hasLossNotice = previousStatus === 'connected' && monitoringStatus === 'lost';
+    this.context.stores.module.setState({ monitoringStatus, hasLossNotice });
   }
 
   private closeLink(): void {
@@ -144,7 +149,7 @@ export class ModuleConnection {
 
     if (
       this.silentSinceMs !== null &&
-      getElapsedMs(this.silentSinceMs, nowMs) >= RETRY_INTERVAL_MS
+      getElapsedMs(this.silentSinceMs, nowMs) >= SILENT_LINK_TIMEOUT_MS
     ) {
       setChangedState(this.context.stores.module, { isLinkSilent: true });
     }

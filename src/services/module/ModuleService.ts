@@ -30,7 +30,7 @@ export class ModuleService {
   connectModule(module: DiscoveredModule): void {
     const { stores } = this.context;
     if (module.id !== stores.settings.getState().rememberedModuleId) {
-      this.resetModule();
+      this.forgetModule();
       stores.settings.setState({ rememberedModuleId: module.id });
     }
     stores.module.setState({ moduleName: module.name });
@@ -65,17 +65,19 @@ export class ModuleService {
     this.connection.stopMonitoring();
   }
 
+  /** Also ends the module's faults, which no frame could clear any more. */
   forgetModule(): void {
-    this.resetModule();
-    this.context.stores.settings.setState({ rememberedModuleId: null });
-    this.faults.clearAndAcknowledgeAll();
-  }
-
-  private resetModule(): void {
+    const { stores } = this.context;
     this.connection.stopMonitoring();
     this.engine.resetEngines();
     this.faultDetector.resetDetectors();
-    this.context.stores.module.setState(INITIAL_MODULE_STATE);
+    stores.module.setState(INITIAL_MODULE_STATE);
+    stores.settings.setState({ rememberedModuleId: null });
+    this.faults.clearAndAcknowledgeAll();
+  }
+
+  dismissLossNotice(): void {
+    this.context.stores.module.setState({ hasLossNotice: false });
   }
 
   private receiveSentence(sentence: string): void {

@@ -13,7 +13,7 @@ import type { PositionState } from '../../store/positionState';
 import { setChangedState } from '../../store/setChangedState';
 import { AsyncSubscription } from '../runtime/AsyncSubscription';
 import { RETRY_INTERVAL_MS, type ServiceContext } from '../runtime/ServiceContext';
-import { getRequiredBackgroundMode } from './startBackgroundLocation';
+import { getRequiredBackgroundMode } from './getRequiredBackgroundMode';
 
 /** Filters the fixes from the OS, and distributes the accepted ones to every consumer. */
 export class PositionService {

@@ -3,17 +3,7 @@ import pLimit from 'p-limit';
 import type { BackgroundLocationMode } from '../../platform/LocationSource';
 import { setChangedState } from '../../store/setChangedState';
 import { RETRY_INTERVAL_MS, type ServiceContext } from '../runtime/ServiceContext';
-
-/** Derived from all consumers at once, so that ending one never ends another. */
-export function getRequiredBackgroundMode({
-  deviceProfile,
-  stores,
-}: ServiceContext): BackgroundLocationMode | null {
-  const isArmed = stores.anchorWatch.getState().armed !== null;
-  if (isArmed || stores.trips.getState().recording !== null) return 'navigation';
-  const isMonitoringModule = stores.module.getState().monitoringStatus !== 'idle';
-  return isMonitoringModule && deviceProfile.requiresForegroundService ? 'lowPower' : null;
-}
+import { getRequiredBackgroundMode } from './getRequiredBackgroundMode';
 
 /** Keeps the OS's background location updates in the mode that the consumers need. */
 export function startBackgroundLocation(context: ServiceContext): void {

@@ -23,13 +23,13 @@ export class ExportService {
     this.activeJob = job;
     try {
       const file = await this.writeCsvFile(job);
-      this.publishState(job, { status: 'sharing', tripId: trip.id });
+      this.publishState(job, { status: 'sharing' });
       await file.openShareSheet();
       this.publishState(job, { status: 'idle' });
     } catch (error) {
       if (job.isCanceled) return;
       const cause = error instanceof Error ? error.message : String(error);
-      this.publishState(job, { status: 'failed', tripId: trip.id, cause });
+      this.publishState(job, { status: 'failed', cause });
     } finally {
       this.activeJob = null;
     }
@@ -50,7 +50,7 @@ export class ExportService {
   private async writeCsvFile(job: ExportJob): Promise<ExportFile> {
     const { database, databaseWrites, fileExporter } = this.context;
     const { id: tripId, pointCount } = job.trip;
-    this.publishState(job, { status: 'writing', tripId, progressRatio: 0 });
+    this.publishState(job, { status: 'writing', progressRatio: 0 });
     const file = fileExporter.createCsvFile(formatCsvFileName(job.trip));
     file.appendText(CSV_HEADER_LINE);
 
@@ -58,7 +58,7 @@ export class ExportService {
     let rowCount = 0;
     await forEachTrackPage(database, tripId, (points) => {
       rowCount += points.length;
-      this.publishState(job, { status: 'writing', tripId, progressRatio: rowCount / pointCount });
+      this.publishState(job, { status: 'writing', progressRatio: rowCount / pointCount });
       file.appendText(points.map(formatCsvLine).join(''));
     });
     if (rowCount < pointCount) {

@@ -48,6 +48,7 @@ describe('logging', () => {
   it('never logs the compass as the heading', async () => {
     app.services.position.requestCompass();
     app.adapters.locationSource.emitCompassHeading(200);
+    expect(app.services.stores.position.getState().compassHeadingDeg).toBe(200);
     await app.sendFix({ headingDeg: null });
     expect(await stopAndReadPoints()).toMatchObject([{ headingDeg: null }]);
   });

@@ -28,7 +28,6 @@ export default [
       await app.evaluate(({ services }) =>
         services.stores.export.setState({
           status: 'writing',
-          tripId: 'morning-run',
           progressRatio: 0.42,
         }),
       );

@@ -1,10 +1,10 @@
 import type { ModuleLink } from '../../ModuleLink';
 import { watchBluetoothState } from './bluetoothState';
-import { cancelNativeConnection, ModuleConnection } from './ModuleConnection';
+import { cancelNativeConnection, BleConnection } from './BleConnection';
 import { startModuleScan } from './startModuleScan';
 
 export function createNativeModuleLink(): ModuleLink {
-  let connection: ModuleConnection | null = null;
+  let connection: BleConnection | null = null;
 
   function cancelUnusedConnection(moduleId: string): void {
     if (!connection?.isUsingModule(moduleId)) cancelNativeConnection(moduleId);
@@ -15,7 +15,7 @@ export function createNativeModuleLink(): ModuleLink {
     startScan: startModuleScan,
     connect(request) {
       connection?.close();
-      connection = new ModuleConnection(request, () => cancelUnusedConnection(request.moduleId));
+      connection = new BleConnection(request, () => cancelUnusedConnection(request.moduleId));
       return connection.open();
     },
     async disconnect() {

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ButtonRow } from '../../../components/Button';
@@ -15,6 +15,8 @@ import {
   nameSchema,
   noteSchema,
 } from '../../../domain/text/textFields';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import { SPACING } from '../../../theme/metrics';
 import { PinIconPicker } from './PinIconPicker';
 
 interface PinFormProps {
@@ -37,6 +39,7 @@ export function PinForm({
   onDelete,
 }: PinFormProps): ReactElement {
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const isLandscape = useIsLandscape();
   const nameError = getTextError(nameSchema, fields.name);
   const noteError = getTextError(noteSchema, fields.note);
 
@@ -55,27 +58,31 @@ export function PinForm({
           {formatCoordinate(coordinate)}
         </AppText>
       </View>
-      <TextField
-        label="Name"
-        placeholder="Reef, fuel dock, good spot…"
-        value={fields.name}
-        onChangeText={(name) => onChange({ name })}
-        maximumLength={MAXIMUM_NAME_LENGTH}
-        // An untouched empty name is not an error yet.
-        errorText={hasTriedToSave || fields.name.trim() !== '' ? nameError : null}
-        returnKeyType="done"
-        InputComponent={BottomSheetTextInput}
-      />
-      <TextField
-        label="Note"
-        placeholder="Optional"
-        value={fields.note}
-        onChangeText={(note) => onChange({ note })}
-        maximumLength={MAXIMUM_NOTE_LENGTH}
-        errorText={noteError}
-        multiline
-        InputComponent={BottomSheetTextInput}
-      />
+      <View style={[styles.fields, isLandscape && styles.fieldsInRow]}>
+        <TextField
+          label="Name"
+          placeholder="Reef, fuel dock, good spot…"
+          value={fields.name}
+          onChangeText={(name) => onChange({ name })}
+          maximumLength={MAXIMUM_NAME_LENGTH}
+          // An untouched empty name is not an error yet.
+          errorText={hasTriedToSave || fields.name.trim() !== '' ? nameError : null}
+          returnKeyType="done"
+          InputComponent={BottomSheetTextInput}
+          style={isLandscape && styles.fieldInRow}
+        />
+        <TextField
+          label="Note"
+          placeholder="Optional"
+          value={fields.note}
+          onChangeText={(note) => onChange({ note })}
+          maximumLength={MAXIMUM_NOTE_LENGTH}
+          errorText={noteError}
+          multiline
+          InputComponent={BottomSheetTextInput}
+          style={isLandscape && styles.fieldInRow}
+        />
+      </View>
       <PinIconPicker selectedIcon={fields.icon} onSelect={(icon) => onChange({ icon })} />
       <ButtonRow
         buttons={[
@@ -87,3 +94,9 @@ export function PinForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.md },
+  fieldsInRow: { flexDirection: 'row' },
+  fieldInRow: { flex: 1 },
+});

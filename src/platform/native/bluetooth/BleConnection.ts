@@ -11,7 +11,7 @@ const PREFERRED_MTU = 185;
 type ConnectedModule = Pick<DiscoveredModule, 'name'>;
 
 /** One connection attempt and, if it succeeds, the open link. It cannot be reopened. */
-export class ModuleConnection {
+export class BleConnection {
   private state: 'opening' | 'open' | 'closed' = 'opening';
   private subscriptions: Subscription[] = [];
   private rejectOpening: ((error: unknown) => void) | null = null;

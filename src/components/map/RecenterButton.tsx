@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
-import { usePanelStyle } from '../../components/Panel';
+import { IconButton } from '../IconButton';
+import { usePanelStyle } from '../Panel';
 import { usePalette } from '../../hooks/usePalette';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 
