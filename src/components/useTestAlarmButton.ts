@@ -1,5 +1,6 @@
 import { useServices } from '../hooks/useServices';
 import { useStoreValue } from '../hooks/useStoreValue';
+import { useActiveAlert } from './alerts/useActiveAlert';
 import type { ButtonProps } from './Button';
 
 export const MEDIA_VOLUME_REMINDER =
@@ -8,7 +9,13 @@ export const MEDIA_VOLUME_REMINDER =
 export function useTestAlarmButton(): ButtonProps {
   const { alarm } = useServices();
   const isTestPlaying = useStoreValue('alarm', (state) => state.isTestPlaying);
+  const isAlarmSounding = useActiveAlert().alert?.isSounding;
   return isTestPlaying
     ? { label: 'Stop test', icon: 'stop', onPress: () => alarm.stopTestAlarm() }
-    : { label: 'Test alarm', icon: 'volume-high', onPress: () => alarm.startTestAlarm() };
+    : {
+        label: 'Test alarm',
+        icon: 'volume-high',
+        isDisabled: isAlarmSounding,
+        onPress: () => alarm.startTestAlarm(),
+      };
 }

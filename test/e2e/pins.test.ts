@@ -1,5 +1,5 @@
 import { setUpChromium } from './setUpChromium';
-import { longPressMap, pressButton } from './userActions';
+import { longPressMap, pressButton, typeText } from './userActions';
 
 const chromium = setUpChromium();
 
@@ -10,7 +10,7 @@ it('keeps a pin across a restart, until it is deleted', async () => {
   });
   const pin = page.getByLabel('Pin Reef');
   await longPressMap(page);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Reef');
+  await typeText(page, 'Name', 'Reef');
   await pressButton(page, 'Save');
   await restartApp();
 

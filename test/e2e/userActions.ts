@@ -7,6 +7,13 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
+/** The click waits until a sheet has stopped moving; focusing earlier makes the browser scroll it. */
+export async function typeText(page: Page, label: string, text: string): Promise<void> {
+  const field = page.getByRole('textbox', { name: label });
+  await field.click();
+  await field.fill(text);
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }

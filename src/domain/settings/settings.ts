@@ -49,9 +49,9 @@ export const DEFAULT_SETTINGS: Settings = {
 export const SETTING_RANGES = {
   rpmMax: { minimum: 1000, maximum: 10_000 },
   rpmRedline: { minimum: 500, maximum: 9900 },
-  coolantWarnC: { minimum: 40, maximum: 150 },
-  voltLow: { minimum: 6, maximum: 39.9 },
-  voltHigh: { minimum: 6.1, maximum: 40 },
+  coolantWarnC: { minimum: 0, maximum: 150 },
+  voltLow: { minimum: 0, maximum: 39.9 },
+  voltHigh: { minimum: 0.1, maximum: 40 },
   alarmVolume: { minimum: 0, maximum: 1 },
 } as const;
 

@@ -116,14 +116,22 @@ it('reports the larger of two drifts that ended by themselves', async () => {
   expect(screen.getByText(/The boat went 150 m/)).toBeOnTheScreen();
 });
 
-it('silences an alarm even if Test alarm was pressed during it', async () => {
+it('silences an alarm that started during Test alarm', async () => {
   const { app } = await renderArmedWatch();
-  await runInAct(() => sendFixesAt(app, 60, 2));
   await pressControl('Test alarm');
+  await runInAct(() => sendFixesAt(app, 60, 2));
 
   await pressControl('Silence for 60 s');
 
   expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(false);
+});
+
+it('disables Test alarm while an alarm sounds', async () => {
+  const { app } = await renderArmedWatch();
+
+  await runInAct(() => sendFixesAt(app, 60, 2));
+
+  expect(screen.getByRole('button', { name: 'Test alarm' })).toBeDisabled();
 });
 
 it('disables Silence while nothing sounds', async () => {

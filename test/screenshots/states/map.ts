@@ -1,5 +1,5 @@
 import type { BrowserApp } from '../../e2e/openApp';
-import { longPressMap, pressButton } from '../../e2e/userActions';
+import { longPressMap, pressButton, typeText } from '../../e2e/userActions';
 import { LONGEST_NAME } from '../preparation';
 import type { ScreenState } from '../ScreenState';
 
@@ -71,7 +71,7 @@ export default [
     scenario: 'noModule',
     prepare: async ({ page }) => {
       await longPressMap(page);
-      await page.getByRole('textbox', { name: 'Name' }).fill(`${LONGEST_NAME}ranée`);
+      await typeText(page, 'Name', `${LONGEST_NAME}ranée`);
     },
   },
   {
@@ -80,7 +80,7 @@ export default [
     scenario: 'noModule',
     prepare: async ({ page }) => {
       await longPressMap(page);
-      await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
+      await typeText(page, 'Name', LONGEST_NAME);
       await pressButton(page, 'Save');
       await page.getByLabel(`Pin ${LONGEST_NAME}`).click();
     },
