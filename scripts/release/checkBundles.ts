@@ -1,26 +1,21 @@
 // Checks the output of `expo export --source-maps`.
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { getDirectoryArgument } from './getDirectoryArgument';
+import {
+  type HermesBundle,
+  listHermesBundles,
+  MAXIMUM_BUNDLE_BYTE_COUNT,
+  readJson,
+} from './hermesBundles';
 
-const MAXIMUM_BUNDLE_BYTE_COUNT = 6_500_000;
 /** Source maps name each file by its path from the repository root. */
 const ENTRY_SOURCE = '/index.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench|scripts)\/|^\/(app|src)\/.*\.test\.tsx?$/;
 
-type Platform = 'ios' | 'android';
-
-interface ExportMetadata {
-  fileMetadata: Record<Platform, { bundle: string }>;
-}
-
-function readJson<Content>(filePath: string): Content {
-  return JSON.parse(readFileSync(filePath, 'utf8')) as Content;
-}
-
-function checkBundle(platform: Platform, bundlePath: string): void {
+function checkBundle({ platform, bundlePath }: HermesBundle): void {
   assert.equal(path.extname(bundlePath), '.hbc', `Not a Hermes bundle: bundlePath=${bundlePath}`);
 
   const byteCount = statSync(bundlePath).size;
@@ -44,8 +39,4 @@ function checkBundle(platform: Platform, bundlePath: string): void {
   console.log(`${platform} bundle: ${(byteCount / 1e6).toFixed(2)} MB, no development code`);
 }
 
-const exportDirectory = getDirectoryArgument();
-const { fileMetadata } = readJson<ExportMetadata>(path.join(exportDirectory, 'metadata.json'));
-for (const platform of ['ios', 'android'] as const) {
-  checkBundle(platform, path.join(exportDirectory, fileMetadata[platform].bundle));
-}
+for (const bundle of listHermesBundles(getDirectoryArgument())) checkBundle(bundle);

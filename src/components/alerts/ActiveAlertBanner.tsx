@@ -2,6 +2,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { keepUnitsOnLine } from '../../domain/units/formatValue';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
 import type { Services } from '../../services/createServices';
@@ -14,11 +15,6 @@ import { SEVERITY_APPEARANCE } from '../severityAppearance';
 import { Touchable } from '../Touchable';
 import type { Alert } from './alerts';
 import { useActiveAlert } from './useActiveAlert';
-
-/** Replaces the space after a number with a no-break space. */
-function keepUnitsOnLine(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
-}
 
 function getAlertRoute({ source, id }: Alert): string {
   return {

@@ -18,3 +18,8 @@ export function formatValue(baseValue: number | null, unit: DisplayUnit): string
 export function formatValueWithUnit(baseValue: number, unit: DisplayUnit): string {
   return `${formatValue(baseValue, unit)} ${unit.symbol}`;
 }
+
+/** Replaces the space between a number and its unit with a no-break space. */
+export function keepUnitsOnLine(text: string): string {
+  return text.replace(/(\d) (?=[°A-Za-z])/g, '$1\u00A0');
+}

@@ -45,7 +45,7 @@ export function MapScreen(): ReactElement {
         mapHeadingDeg={isHeadingUp ? (headingDeg ?? 0) : 0}
         isFollowing={isFollowing}
         editedPin={editedPin}
-        padding={{ ...insets, bottom: coveredHeight }}
+        padding={{ ...insets, top: controlsTop, bottom: coveredHeight }}
         onPan={() => setIsFollowing(false)}
         onLongPress={(coordinate) => setEditedPin(pins.createDraftPin(coordinate))}
         onPinPress={setEditedPin}

@@ -10,7 +10,7 @@ import { formatDuration } from '../../domain/time/formatTime';
 import type { Recording } from '../../domain/trips/recording';
 import type { Trip } from '../../domain/trips/trip';
 import { DISTANCE_UNITS } from '../../domain/units/displayUnits';
-import { formatValueWithUnit } from '../../domain/units/formatValue';
+import { formatValueWithUnit, keepUnitsOnLine } from '../../domain/units/formatValue';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
@@ -33,7 +33,7 @@ function RecordingProgress({ recording }: { recording: Recording }): ReactElemen
       numberOfLines={2}
       style={styles.progress}
     >
-      {progressText}
+      {keepUnitsOnLine(progressText)}
     </AppText>
   );
 }

@@ -23,9 +23,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
     <View style={styles.row}>
       <TrackThumbnail outline={trip.outline} />
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {trip.name}
-        </AppText>
+        <AppText variant="heading">{trip.name}</AppText>
         <AppText variant="caption" tone="secondary">
           {format(trip.startedAtMs, 'EEE d MMM, HH:mm')}
         </AppText>
