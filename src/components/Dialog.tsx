@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import { usePalette } from '../hooks/usePalette';
+import { useStrayTapFilter } from '../hooks/useStrayTapFilter';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { type ButtonProps, ButtonRow } from './Button';
@@ -15,8 +16,8 @@ interface DialogProps {
   cancelButton?: Partial<Pick<ButtonProps, 'label' | 'onPress'>>;
   /** Also called by Android's back gesture. */
   onCancel: () => void;
-  /** Set while a tap outside the dialog would lose typed text. */
-  hasUnsavedText?: boolean;
+  /** Set where a tap outside the dialog would lose typed text or cancel a pending action. */
+  isScrimDisabled?: boolean;
 }
 
 /** A modal question in the app's theme. It is shown for as long as it is mounted. */
@@ -26,10 +27,11 @@ export function Dialog({
   confirmButton,
   cancelButton,
   onCancel,
-  hasUnsavedText = false,
+  isScrimDisabled = false,
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
   const { scrimColor } = usePalette();
+  const { registerTouch, acceptTap } = useStrayTapFilter({ isGuardingNextTap: false });
   return (
     <Modal
       transparent
@@ -47,8 +49,12 @@ export function Dialog({
           {/* A tap on the banner behind the scrim closes the dialog, so the next one reaches it. */}
           <Pressable
             aria-hidden
-            disabled={hasUnsavedText}
-            onPress={onCancel}
+            testID="dialog-scrim"
+            disabled={isScrimDisabled}
+            onPressIn={registerTouch}
+            onPress={() => {
+              if (acceptTap()) onCancel();
+            }}
             style={StyleSheet.absoluteFill}
           />
           <Panel style={styles.card}>
@@ -58,6 +64,8 @@ export function Dialog({
             {body !== undefined && <AppText tone="secondary">{body}</AppText>}
             {children}
             <ButtonRow
+              // New buttons for each question, so that a double tap cannot answer the next one.
+              key={title}
               style={styles.buttons}
               buttons={[
                 { label: 'Cancel', onPress: onCancel, ...cancelButton },

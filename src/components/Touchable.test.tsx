@@ -1,14 +1,27 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { getSettings, renderApp, renderConnectedApp, runInAct } from '../../test/renderApp';
+import {
+  getSettings,
+  pressControl,
+  renderApp,
+  renderConnectedApp,
+  runInAct,
+} from '../../test/renderApp';
 import { listFaultStates } from '../../test/support/engineActions';
 
 const OVER_TEMPERATURE_AND_LOW_COOLANT_BITS = 0b100_0010;
 
-async function tapAtFixedPoint(name: string | RegExp) {
-  const control = screen.getByRole('button', { name });
+function touchAtFixedPoint(control) {
   fireEvent(control, 'pressIn', { nativeEvent: { pageX: 200, pageY: 130 } });
+}
+
+async function tapControl(control) {
+  touchAtFixedPoint(control);
   await runInAct(() => fireEvent.press(control));
+}
+
+function tapAtFixedPoint(name: string | RegExp) {
+  return tapControl(screen.getByRole('button', { name }));
 }
 
 it.each([
@@ -37,4 +50,35 @@ it('accepts quick taps on the same control', async () => {
   await tapAtFixedPoint('Increase coolant alarm');
 
   expect(getSettings(app).coolantWarnC).toBe(97);
+});
+
+it('accepts a tap right after a swipe that began on another control', async () => {
+  const { app } = await renderApp('/settings');
+
+  touchAtFixedPoint(screen.getByRole('button', { name: 'Increase redline' }));
+  await tapAtFixedPoint('Increase coolant alarm');
+
+  expect(getSettings(app).coolantWarnC).toBe(96);
+});
+
+it('keeps a dialog open when the double tap that opened it lands on its scrim', async () => {
+  await renderApp('/settings');
+
+  await tapAtFixedPoint('Delete all data');
+  await tapControl(screen.getByTestId('dialog-scrim', { includeHiddenElements: true }));
+
+  expect(screen.getByText('Delete all data?')).toBeOnTheScreen();
+});
+
+it('does not answer the next arming question with a double tap', async () => {
+  const { app } = await renderApp('/anchor', { deviceProfile: { hasExactAlarmSetting: true } });
+  app.adapters.phoneBattery.status = { levelPct: 22, isCharging: false };
+  await runInAct(() => app.sendFix());
+  await pressControl('Set anchor here');
+  await pressControl('Arm');
+
+  await tapAtFixedPoint('Not now');
+  await tapAtFixedPoint('Cancel');
+
+  expect(screen.getByText('Phone battery at 22 %')).toBeOnTheScreen();
 });

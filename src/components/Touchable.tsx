@@ -21,15 +21,15 @@ export function Touchable({
   onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
-  const { registerTap, consumeStrayTap } = useStrayTapFilter();
+  const { registerTouch, acceptTap } = useStrayTapFilter();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
-      onPressIn={registerTap}
+      onPressIn={registerTouch}
       onPress={(event) => {
-        if (!consumeStrayTap()) onPress?.(event);
+        if (acceptTap()) onPress?.(event);
       }}
       style={({ pressed }) => [
         styles.target,

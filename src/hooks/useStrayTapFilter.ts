@@ -24,29 +24,31 @@ function isStrayTap(tap: Tap, previous: Tap): boolean {
 }
 
 interface StrayTapFilter {
-  registerTap(event: GestureResponderEvent): void;
-  /** Whether the registered tap was stray. Each tap is reported once. */
-  consumeStrayTap(): boolean;
+  /** For `onPressIn`. The touch may still become a swipe or a scroll, which is not a tap. */
+  registerTouch(event: GestureResponderEvent): void;
+  /** For `onPress`. Returns false for a stray tap. A screen reader's press has no touch, and passes. */
+  acceptTap(): boolean;
 }
 
 /**
  * A tap often replaces the control under the finger, as Arm replaces Set anchor here, or moves it,
  * as the banner does. A quick second tap then lands on a control that the user has not seen: a stray tap.
+ * With `isGuardingNextTap` false, the control may be followed by a quick tap on what it uncovers.
  */
-export function useStrayTapFilter(): StrayTapFilter {
+export function useStrayTapFilter({ isGuardingNextTap = true } = {}): StrayTapFilter {
   const controlId = useId();
   const lastTapRef = use(LastTapContext);
-  const isStrayRef = useRef(false);
+  const touchRef = useRef<Tap | null>(null);
   return {
-    registerTap({ nativeEvent }) {
-      const tap = { controlId, x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: Date.now() };
-      isStrayRef.current = lastTapRef.current !== null && isStrayTap(tap, lastTapRef.current);
-      if (!isStrayRef.current) lastTapRef.current = tap;
+    registerTouch({ nativeEvent: { pageX, pageY } }) {
+      touchRef.current = { controlId, x: pageX, y: pageY, timeMs: Date.now() };
     },
-    consumeStrayTap() {
-      const isStray = isStrayRef.current;
-      isStrayRef.current = false;
-      return isStray;
+    acceptTap() {
+      const tap = touchRef.current;
+      touchRef.current = null;
+      if (tap && lastTapRef.current && isStrayTap(tap, lastTapRef.current)) return false;
+      if (isGuardingNextTap) lastTapRef.current = tap;
+      return true;
     },
   };
 }

@@ -112,6 +112,16 @@ describe('a module that is lost while the Map is open', () => {
   });
 });
 
+it('puts a lost module before an acknowledged critical fault', async () => {
+  const app = await renderConnectedApp('/');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
+  await pressControl(/Engine overheating/);
+
+  await runInAct(() => app.advanceTime(6000));
+
+  expect(screen.getByText('Engine data lost')).toBeOnTheScreen();
+});
+
 it('reports a failed database write', async () => {
   const { app } = await renderApp('/');
   app.adapters.sqlDatabase.writeError = new Error('database or disk is full');

@@ -25,8 +25,12 @@ export function useActiveAlert(): { alert: Alert | undefined; otherCount: number
   const tripAlert = useStoreFields('trips', getTripAlert);
 
   // The sort is stable: a sounding fault, which one tap ends, comes before a sounding anchor alarm.
-  const [alert, ...otherAlerts] = [faultAlert, anchorAlert, moduleAlert, storageAlert, tripAlert]
+  const rankedAlerts = [faultAlert, anchorAlert, storageAlert, tripAlert]
     .filter((candidate) => candidate !== null)
     .sort(compareUrgency);
+  // A lost module makes every open fault stale, so only a sounding alarm comes before it.
+  if (moduleAlert)
+    rankedAlerts.splice(rankedAlerts.filter(({ isSounding }) => isSounding).length, 0, moduleAlert);
+  const [alert, ...otherAlerts] = rankedAlerts;
   return { alert, otherCount: otherAlerts.length + Math.max(0, faultCount - 1) };
 }

@@ -27,7 +27,8 @@ export function AnchorNotices(): ReactElement {
   // Background location is first needed for arming, and notifications are requested while arming.
   const showsProblem = problem !== null && (hasAnchor || problem !== 'backgroundLocation');
   const showsNotificationWarning =
-    notificationStatus === 'denied' || (isArmed && notificationStatus === 'requestable');
+    (hasAnchor && notificationStatus === 'denied') ||
+    (isArmed && notificationStatus === 'requestable');
   return (
     <>
       {isTestPlaying && (

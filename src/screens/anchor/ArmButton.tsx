@@ -69,7 +69,8 @@ export function ArmButton(): ReactElement {
       {isArmingRequested && fix === null && (
         <Dialog
           title="Not armed yet"
-          body="Waiting for a GPS position. The watch arms as soon as there is one."
+          body="Waiting for a GPS position. Keep Telltale open until the watch is armed."
+          isScrimDisabled
           onCancel={() => setIsArmingRequested(false)}
         />
       )}

@@ -27,7 +27,7 @@ export function RenameTripDialog({ trip, onClose }: RenameTripDialogProps): Reac
       title="Rename trip"
       confirmButton={{ label: 'Save', isDisabled: errorText !== null, onPress: saveName }}
       onCancel={onClose}
-      hasUnsavedText={name !== trip.name}
+      isScrimDisabled={name !== trip.name}
     >
       <TextField
         label="Name"
