@@ -6,7 +6,7 @@ export const MAP_COLORS = {
   marker: '#FFFFFF',
   inactive: PALETTES.dark.secondaryTextColor,
   track: PALETTES.dark.accentColor,
-  swingTrack: '#BAE6FDB3',
+  swingTrack: '#BAE6FD',
   holding: PALETTES.dark.successColor,
   unarmed: '#FFFFFF',
   uncertain: PALETTES.dark.warningColor,

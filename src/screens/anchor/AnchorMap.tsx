@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { createOutlinedLines } from '../../components/map/createOutlinedLines';
 import { FittedMap } from '../../components/map/FittedMap';
 import { MarkerDisc } from '../../components/map/MarkerDisc';
 import { useLiveBoatMarker } from '../../components/map/useLiveBoatMarker';
@@ -58,17 +59,17 @@ function createLines(
   boat: Coordinate | null,
   swingTrack: Coordinate[],
 ): MapPolyline[] {
-  const lines: MapPolyline[] = [
-    { id: 'swing', coordinates: swingTrack, color: MAP_COLORS.swingTrack, width: 1.5 },
-    {
-      id: 'rode',
-      coordinates: boat ? [anchor, boat] : [],
-      color: MAP_COLORS.marker,
-      width: 2,
-      isDashed: true,
-    },
+  const rode = boat ? [anchor, boat] : [];
+  return [
+    ...createOutlinedLines(
+      [{ id: 'swing', coordinates: swingTrack, color: MAP_COLORS.swingTrack }],
+      1.5,
+    ),
+    ...createOutlinedLines(
+      [{ id: 'rode', coordinates: rode, color: MAP_COLORS.marker, isDashed: true }],
+      2,
+    ),
   ];
-  return lines.filter(({ coordinates }) => coordinates.length > 1);
 }
 
 interface AnchorMapProps extends Pick<MapViewProps, 'padding'> {
