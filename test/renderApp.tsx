@@ -93,8 +93,3 @@ export function renderAppWithPermissions(route: string, permissions: Partial<Per
 export function getSettings(app: TestApp): Settings {
   return app.services.stores.settings.getState();
 }
-
-/** The native view inside the accessible control. */
-export function getSlider(label: string) {
-  return screen.getByTestId(label, { includeHiddenElements: true });
-}

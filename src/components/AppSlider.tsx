@@ -1,73 +1,75 @@
-import Slider, { type SliderProps } from '@react-native-community/slider';
+import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useLayoutSize } from '../hooks/useLayoutSize';
 import { usePalette } from '../hooks/usePalette';
-import { TOUCH_TARGET } from '../theme/metrics';
+import { PRESSED_OPACITY, TOUCH_TARGET } from '../theme/metrics';
+import { type SliderOptions, THUMB_SIZE, useSliderGesture } from './useSliderGesture';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** Android measures the slider without a custom thumb size, and would clip the thumb. */
-const THUMB_SIZE = Platform.select({ android: undefined, default: 24 });
 
-interface AppSliderProps extends Pick<
-  SliderProps,
-  'minimumValue' | 'disabled' | 'onSlidingStart' | 'onSlidingComplete' | 'style'
-> {
-  label: string;
-  value: number;
+interface AppSliderProps extends SliderOptions {
   /** The current value with its unit, for screen readers. */
   valueText: string;
-  maximumValue: number;
-  /** The library allocates one element per step on every render, so keep the step count low. */
-  step: number;
   /** One screen-reader adjustment; `step` by default. */
   adjustmentStep?: number;
-  onValueChange: (value: number) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** The wrapper is the accessible control, because VoiceOver cannot adjust the library's own view. */
+/**
+ * The platform's slider only draws. Its wrapper takes the input, because the library's view is
+ * lower than a touch target and VoiceOver cannot adjust it.
+ */
 export function AppSlider({
-  label,
   valueText,
   adjustmentStep,
   style,
-  ...sliderProps
+  ...options
 }: AppSliderProps): ReactElement {
+  const { label, value, minimumValue = 0, maximumValue, step, isDisabled, onCommit } = options;
   const { accentColor, borderColor } = usePalette();
-  const { value, minimumValue = 0, maximumValue, step, disabled, onValueChange } = sliderProps;
+  const [{ width }, handleLayout] = useLayoutSize();
+  const { gesture, isPressed } = useSliderGesture(options, width);
 
   function adjustValue(actionName: string): void {
     const adjustedValue = value + (actionName === 'increment' ? 1 : -1) * (adjustmentStep ?? step);
-    onValueChange(Math.min(maximumValue, Math.max(minimumValue, adjustedValue)));
+    onCommit(Math.min(maximumValue, Math.max(minimumValue, adjustedValue)));
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={valueText}
-      aria-disabled={disabled}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName)}
-      style={style}
-    >
-      <View aria-hidden>
-        <Slider
-          testID={label}
-          tapToSeek
-          minimumTrackTintColor={accentColor}
-          maximumTrackTintColor={borderColor}
-          thumbTintColor={accentColor}
-          thumbSize={THUMB_SIZE}
-          {...sliderProps}
-          style={styles.slider}
-        />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-disabled={isDisabled}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => adjustValue(nativeEvent.actionName)}
+        onLayout={handleLayout}
+        style={[styles.target, style]}
+      >
+        <View aria-hidden style={[styles.drawing, isPressed && styles.pressed]}>
+          <Slider
+            testID={label}
+            {...{ value, minimumValue, maximumValue, step }}
+            disabled={isDisabled}
+            minimumTrackTintColor={accentColor}
+            maximumTrackTintColor={borderColor}
+            thumbTintColor={accentColor}
+            // Android measures the slider without a custom thumb size, and would clip the thumb.
+            thumbSize={Platform.OS === 'android' ? undefined : THUMB_SIZE}
+          />
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET.minimum },
+  target: { height: TOUCH_TARGET.minimum, justifyContent: 'center' },
+  drawing: { pointerEvents: 'none' },
+  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -35,7 +35,8 @@ export function RootLayout(): ReactElement | null {
     <ThemeProvider value={{ ...baseTheme, colors }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <AlertAnnouncer />
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* Since iOS 26 a swipe anywhere goes back by default, and competes with the replay scrubber. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </ThemeProvider>
   );
 }

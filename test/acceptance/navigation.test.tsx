@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { getSlider, openTab, pressControl, renderApp, runInAct, typeText } from '../renderApp';
+import { openTab, pressControl, renderApp, runInAct, typeText } from '../renderApp';
+import { getSlider } from '../sliderActions';
 import { countRows } from '../support/storageActions';
 import { sendRouteFixes } from '../support/tripActions';
 import { ORIGIN } from '../TestApp';

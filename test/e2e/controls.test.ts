@@ -33,3 +33,16 @@ it.each([
   expect(controls).not.toHaveLength(0);
   expect(controls.filter(({ name, size }) => !name || size < 44)).toEqual([]);
 });
+
+it('moves a slider with a drag along the edge of its 44-point target', async () => {
+  const { page } = await chromium.openApp({ scenario: 'sampleHistory', route: '/trips/reef' });
+  const scrubber = page.getByLabel('Position in the trip');
+
+  await scrubber.hover({ position: { x: 12, y: 1 } });
+  const { x, y, width } = await scrubber.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width + 10, y + 1, { steps: 40 });
+  await page.mouse.up();
+
+  expect(await scrubber.getAttribute('aria-valuetext')).toMatch(/^(\S+) of \1$/);
+});

@@ -1,13 +1,18 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { getSlider, pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { dragSlider, tapSlider } from '../../../test/sliderActions';
 import { armAtOrigin, getWatchState, sendFixesAt } from '../../../test/support/anchorActions';
-import { getCoordinateNorthOfOrigin, ORIGIN } from '../../../test/TestApp';
+import { getCoordinateNorthOfOrigin, ORIGIN, type TestApp } from '../../../test/TestApp';
 
 async function renderArmedWatch() {
   const { app, map } = await renderApp('/anchor');
   await runInAct(() => armAtOrigin(app));
   return { app, map };
+}
+
+function getRadiusM(app: TestApp): number {
+  return app.services.stores.anchorWatch.getState().radiusM;
 }
 
 it('cannot set the anchor before a fix', async () => {
@@ -43,15 +48,31 @@ it('changes the radius in steps of 5 m', async () => {
 
 it('applies a dragged radius to the watch only on release', async () => {
   const { app } = await renderArmedWatch();
-  const slider = getSlider('Radius');
-  const getRadiusM = () => app.services.stores.anchorWatch.getState().radiusM;
+  const appliedRadiiM = [];
+  app.services.stores.anchorWatch.subscribe(({ radiusM }) => appliedRadiiM.push(radiusM));
 
-  fireEvent(slider, 'slidingStart', 40);
-  fireEvent(slider, 'valueChange', 10);
-  expect(getRadiusM()).toBe(40);
-  await runInAct(() => fireEvent(slider, 'slidingComplete', 80));
+  await dragSlider('Radius', 40, [-30]);
 
-  expect(getRadiusM()).toBe(80);
+  expect(appliedRadiiM).toEqual([80]);
+});
+
+it.each([
+  [12, 50],
+  [-200, 10],
+])('turns a drag of %i m from 40 m into a radius of %i m', async (distanceM, expectedRadiusM) => {
+  const { app } = await renderArmedWatch();
+
+  await dragSlider('Radius', distanceM);
+
+  expect(getRadiusM(app)).toBe(expectedRadiusM);
+});
+
+it('keeps the radius when the thumb is tapped off center', async () => {
+  const { app } = await renderArmedWatch();
+
+  await tapSlider('Radius', 30);
+
+  expect(getRadiusM(app)).toBe(40);
 });
 
 it('applies a screen reader’s adjustment of the radius at once', async () => {
@@ -63,7 +84,7 @@ it('applies a screen reader’s adjustment of the radius at once', async () => {
     }),
   );
 
-  expect(app.services.stores.anchorWatch.getState().radiusM).toBe(35);
+  expect(getRadiusM(app)).toBe(35);
 });
 
 it.each([
@@ -74,10 +95,10 @@ it.each([
   async (answer, expectedRadiusM) => {
     const { app } = await renderArmedWatch();
 
-    await runInAct(() => fireEvent(getSlider('Radius'), 'slidingComplete', 420));
+    await tapSlider('Radius', 420);
     await pressControl(answer);
 
-    expect(app.services.stores.anchorWatch.getState().radiusM).toBe(expectedRadiusM);
+    expect(getRadiusM(app)).toBe(expectedRadiusM);
   },
 );
 

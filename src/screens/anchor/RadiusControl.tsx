@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppSlider } from '../../components/AppSlider';
@@ -23,7 +23,6 @@ interface RadiusControlProps {
 
 export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): ReactElement {
   const { anchor } = useServices();
-  const isDraggingRef = useRef(false);
   const armedRadiusM = useStoreValue('anchorWatch', (watch) => watch.armed && watch.radiusM);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -38,7 +37,6 @@ export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): R
   }
 
   function commitRadius(value: number): void {
-    isDraggingRef.current = false;
     if (armedRadiusM !== null && value > armedRadiusM * CONFIRMED_GROWTH_FACTOR) {
       onDraftChange(value);
       setIsConfirming(true);
@@ -68,12 +66,8 @@ export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): R
         maximumValue={MAXIMUM_RADIUS_M}
         step={RADIUS_STEP_M}
         value={radiusM}
-        onSlidingStart={() => (isDraggingRef.current = true)}
-        // A screen reader changes the value without starting or ending a drag.
-        onValueChange={(value) =>
-          isDraggingRef.current ? onDraftChange(value) : commitRadius(value)
-        }
-        onSlidingComplete={commitRadius}
+        onDrag={onDraftChange}
+        onCommit={commitRadius}
         style={styles.slider}
       />
       <StepButton

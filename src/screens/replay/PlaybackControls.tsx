@@ -33,6 +33,7 @@ export function PlaybackControls({
   const durationSeconds = Math.max(1, Math.ceil(durationMs / SECOND_MS));
   const offsetText = formatDuration(offsetMs);
   const durationText = formatDuration(durationMs);
+  const seekToSecond = (seconds: number): void => playback.seekTo(seconds * SECOND_MS);
   return (
     <>
       <View style={styles.scrubber}>
@@ -43,9 +44,9 @@ export function PlaybackControls({
           step={Math.ceil(durationSeconds / MAXIMUM_STEP_COUNT)}
           adjustmentStep={Math.ceil(durationSeconds / ADJUSTMENT_COUNT)}
           value={Math.ceil(offsetMs / SECOND_MS)}
-          disabled={isSinglePoint}
-          onSlidingStart={playback.pausePlayback}
-          onValueChange={(seconds) => playback.seekTo(seconds * SECOND_MS)}
+          isDisabled={isSinglePoint}
+          onDrag={seekToSecond}
+          onCommit={seekToSecond}
         />
         <View style={styles.times}>
           <AppText variant="caption" tone="secondary" style={styles.time}>

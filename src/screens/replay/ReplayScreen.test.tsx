@@ -1,13 +1,13 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import {
   launchPhoneApp,
-  getSlider,
   pressControl,
   renderApp,
   renderRoute,
   runInAct,
 } from '../../../test/renderApp';
+import { dragSlider } from '../../../test/sliderActions';
 import { recordTrip } from '../../../test/support/tripActions';
 import { getCoordinateNorthOfOrigin } from '../../../test/TestApp';
 
@@ -56,10 +56,19 @@ it('starts over when Play is pressed at the end', async () => {
 it('moves the boat with the scrubber', async () => {
   const { map } = await renderReplay(10);
 
-  fireEvent(getSlider('Position in the trip'), 'valueChange', 4);
+  await dragSlider('Position in the trip', 4);
 
   const boat = map.getProps().markers.find(({ id }) => id === 'boat');
   expect(boat.coordinate.lat).toBeCloseTo(getCoordinateNorthOfOrigin(40).lat, 7);
+});
+
+it('pauses when the scrubber is dragged', async () => {
+  await renderReplay(10);
+  await pressControl('Play');
+
+  await dragSlider('Position in the trip', 4);
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 it('labels the marker with the speed and the logged rpm', async () => {

@@ -11,7 +11,7 @@ export interface Playback {
   isPlaying: boolean;
   rate: number;
   togglePlayback(): void;
-  pausePlayback(): void;
+  /** Also pauses, so that the boat stays where the user put it. */
   seekTo(offsetMs: number): void;
   setRate(rate: number): void;
 }
@@ -45,8 +45,10 @@ export function usePlayback(durationMs: number): Playback {
       if (isAtEnd) setOffsetMs(0);
       setIsPlaying(!isPlaying);
     },
-    pausePlayback: () => setIsPlaying(false),
-    seekTo: (targetMs) => setOffsetMs(Math.min(durationMs, targetMs)),
+    seekTo: (targetMs) => {
+      setIsPlaying(false);
+      setOffsetMs(Math.min(durationMs, targetMs));
+    },
     setRate,
   };
 }

@@ -42,7 +42,8 @@ function VolumeRow(): ReactElement {
           maximumValue={100}
           step={VOLUME_STEP_PCT}
           value={volumePct}
-          onValueChange={setVolume}
+          onDrag={setVolume}
+          onCommit={setVolume}
           style={styles.slider}
         />
         <StepButton

@@ -2,12 +2,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
   getSettings,
-  getSlider,
   pressControl,
   renderApp,
   renderAppWithPermissions,
   runInAct,
 } from '../../../test/renderApp';
+import { dragSlider } from '../../../test/sliderActions';
 import { armAtOrigin } from '../../../test/support/anchorActions';
 import { countRows, savePin } from '../../../test/support/storageActions';
 
@@ -74,7 +74,7 @@ it('repeats a step while its button is held', async () => {
 it('tests the chosen sound at the chosen volume', async () => {
   const { app } = await renderApp(ROUTE);
   await pressControl('Beeps', 'radio');
-  fireEvent(getSlider('Alarm volume'), 'valueChange', 0);
+  await dragSlider('Alarm volume', -100);
 
   await pressControl('Test alarm');
 
