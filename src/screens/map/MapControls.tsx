@@ -1,5 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { RecenterButton } from '../../components/map/RecenterButton';
 import type { Trip } from '../../domain/trips/trip';
@@ -19,6 +25,8 @@ interface MapControlsProps {
   isFollowing: boolean;
   onToggleOrientation: () => void;
   onRecenter: () => void;
+  /** Reports the size of the panels at the top, which the boat has to stay clear of. */
+  onTopPanelsLayout: (event: LayoutChangeEvent) => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -29,29 +37,38 @@ export function MapControls({
   isFollowing,
   onToggleOrientation,
   onRecenter,
+  onTopPanelsLayout,
   style,
 }: MapControlsProps): ReactElement {
   const hasImagery = useServices().deviceProfile.mapProvider !== null;
   const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
   const [stopResult, setStopResult] = useState<{ trip: Trip | null } | null>(null);
+  const isLandscape = useIsLandscape();
+  // At the top, because the map's legal label sits above the bottom row.
+  const notice =
+    stopResult && !isRecording ? (
+      <TripStoppedNotice trip={stopResult.trip} onClose={() => setStopResult(null)} />
+    ) : (
+      <MapNotices isHeadingMissing={isHeadingUp && !hasHeading} />
+    );
+  const orientationButton = hasImagery && (
+    <OrientationButton isHeadingUp={isHeadingUp} onPress={onToggleOrientation} />
+  );
   return (
     <View style={[styles.controls, style]}>
-      <View style={styles.row}>
-        <SpeedCard />
-        {hasImagery && (
-          <OrientationButton isHeadingUp={isHeadingUp} onPress={onToggleOrientation} />
-        )}
-      </View>
-      <View style={[styles.notices, useIsLandscape() && styles.noticesBesideSpeed]}>
-        {stopResult && !isRecording ? (
-          <TripStoppedNotice trip={stopResult.trip} onClose={() => setStopResult(null)} />
-        ) : (
-          <MapNotices isHeadingMissing={isHeadingUp && !hasHeading} />
-        )}
+      <View testID="map-top-panels" onLayout={onTopPanelsLayout} style={styles.topPanels}>
+        <View style={styles.row}>
+          <SpeedCard />
+          {isLandscape ? <View style={styles.noticeInRow}>{notice}</View> : orientationButton}
+        </View>
+        {!isLandscape && notice}
       </View>
       <View style={styles.row}>
         <RecordControl onStop={(trip) => setStopResult({ trip })} />
-        {hasImagery && <RecenterButton isFollowing={isFollowing} onPress={onRecenter} />}
+        <View style={styles.row}>
+          {isLandscape && orientationButton}
+          {hasImagery && <RecenterButton isFollowing={isFollowing} onPress={onRecenter} />}
+        </View>
       </View>
     </View>
   );
@@ -71,7 +88,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  // Under the top row rather than above the bottom one, where the map's legal label sits.
-  notices: { flex: 1, pointerEvents: 'box-none' },
-  noticesBesideSpeed: { position: 'absolute', top: 0, left: '29%', right: '23%' },
+  topPanels: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  noticeInRow: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -45,7 +45,7 @@ export function MapNotices({
         problem={problem}
         tone="warning"
         title="Recording may pause when locked"
-        body="Allow location all the time, or the trip can have a gap while the phone is locked."
+        body="Allow location all the time, or the trip can have gaps."
         onDismiss={() => setWarnedTripId(recordingTripId)}
       />
     );

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import {
   getTab,
@@ -44,6 +44,17 @@ describe('camera', () => {
     await runInAct(() => app.sendFix({ speedMs, headingDeg: 80 }));
 
     expect(map.getProps().camera).toMatchObject({ headingDeg: expectedHeadingDeg });
+  });
+
+  it('keeps the boat clear of a notice that appears', async () => {
+    const { map } = await renderApp(ROUTE);
+    const initialTop = map.getProps().padding.top;
+
+    fireEvent(screen.getByTestId('map-top-panels'), 'layout', {
+      nativeEvent: { layout: { width: 336, height: 250 } },
+    });
+
+    expect(map.getProps().padding.top).toBe(initialTop + 250);
   });
 
   it('stays north up, with a notice, without a heading', async () => {

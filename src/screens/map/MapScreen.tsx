@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActiveAlertBanner } from '../../components/alerts/ActiveAlertBanner';
 import { ImageryStatusBar } from '../../components/map/ImageryStatusBar';
 import type { Pin } from '../../domain/pins/pin';
 import { useBoatHeading } from '../../hooks/useBoatHeading';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { SPACING, TOUCH_TARGET } from '../../theme/metrics';
@@ -14,18 +15,21 @@ import { LiveMap } from './LiveMap';
 import { MapControls } from './MapControls';
 import { PinSheet } from './pins/PinSheet';
 
-/** Roughly the share of the window that the pin sheet covers. */
-const PIN_SHEET_HEIGHT_RATIO = 0.55;
+/** In landscape the pin sheet leaves this share of the map's width free for the pin. */
+const PIN_AREA_WIDTH_RATIO = 0.3;
 
 export function MapScreen(): ReactElement {
   const { pins } = useServices();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const isLandscape = useIsLandscape();
   const headingDeg = useBoatHeading();
   const [isFollowing, setIsFollowing] = useState(true);
   const [isHeadingUp, setIsHeadingUp] = useState(false);
   const [editedPin, setEditedPin] = useState<Pin | null>(null);
+  const [screenSize, handleScreenLayout] = useLayoutSize();
   const [bannerSize, handleBannerLayout] = useLayoutSize();
+  const [topPanelsSize, handleTopPanelsLayout] = useLayoutSize();
+  const [sheetHeight, setSheetHeight] = useState(0);
   // The map is mounted anew on each visit, so it starts on the boat.
   useFocusEffect(useCallback(() => setIsFollowing(true), []));
 
@@ -33,19 +37,24 @@ export function MapScreen(): ReactElement {
   const bannerTop = insets.top + SPACING.sm;
   const controlsTop = bannerTop + bannerSize.height;
   const controlsBottom = insets.bottom + SPACING.md;
-  const coveredHeight = editedPin
-    ? windowHeight * PIN_SHEET_HEIGHT_RATIO
-    : controlsBottom + TOUCH_TARGET.underWay;
+  const sheetLeft = isLandscape ? screenSize.width * PIN_AREA_WIDTH_RATIO : 0;
+  const controlsPadding = {
+    top: controlsTop + topPanelsSize.height,
+    bottom: controlsBottom + TOUCH_TARGET.underWay,
+  };
+  const sheetPadding = isLandscape
+    ? { top: controlsTop, right: screenSize.width - sheetLeft }
+    : { top: controlsTop, bottom: sheetHeight };
 
   return (
-    <View style={styles.screen}>
+    <View onLayout={handleScreenLayout} style={styles.screen}>
       <ImageryStatusBar />
       <LiveMap
         boatHeadingDeg={headingDeg}
         mapHeadingDeg={isHeadingUp ? (headingDeg ?? 0) : 0}
         isFollowing={isFollowing}
         editedPin={editedPin}
-        padding={{ ...insets, top: controlsTop, bottom: coveredHeight }}
+        padding={{ ...insets, ...(editedPin ? sheetPadding : controlsPadding) }}
         onPan={() => setIsFollowing(false)}
         onLongPress={(coordinate) => setEditedPin(pins.createDraftPin(coordinate))}
         onPinPress={setEditedPin}
@@ -55,6 +64,8 @@ export function MapScreen(): ReactElement {
           key={editedPin.id}
           pin={editedPin}
           topInset={controlsTop}
+          leftInset={sheetLeft}
+          onHeightChange={setSheetHeight}
           onClose={() => setEditedPin(null)}
         />
       ) : (
@@ -64,6 +75,7 @@ export function MapScreen(): ReactElement {
           isFollowing={isFollowing}
           onToggleOrientation={() => setIsHeadingUp(!isHeadingUp)}
           onRecenter={() => setIsFollowing(true)}
+          onTopPanelsLayout={handleTopPanelsLayout}
           style={{ ...sideInsets, top: controlsTop, bottom: controlsBottom }}
         />
       )}

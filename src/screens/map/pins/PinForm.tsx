@@ -61,7 +61,7 @@ export function PinForm({
       <View style={[styles.fields, isLandscape && styles.fieldsInRow]}>
         <TextField
           label="Name"
-          placeholder="Reef, fuel dock, good spot…"
+          placeholder="Reef, fuel dock…"
           value={fields.name}
           onChangeText={(name) => onChange({ name })}
           maximumLength={MAXIMUM_NAME_LENGTH}

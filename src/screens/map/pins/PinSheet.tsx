@@ -16,6 +16,9 @@ import { useStoreValue } from '../../../hooks/useStoreValue';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { PinForm } from './PinForm';
 
+/** The library's drag handle, which sits above the content. */
+const HANDLE_HEIGHT = 24;
+
 /** The library's background announces itself to screen readers as an adjustable control. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const backgroundColor = usePalette().panelColor;
@@ -27,10 +30,18 @@ interface PinSheetProps {
   pin: Pin;
   /** The sheet never rises above this, so the banner stays reachable. */
   topInset: number;
+  leftInset: number;
+  onHeightChange: (height: number) => void;
   onClose: () => void;
 }
 
-export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElement {
+export function PinSheet({
+  pin,
+  topInset,
+  leftInset,
+  onHeightChange,
+  onClose,
+}: PinSheetProps): ReactElement {
   const services = useServices();
   const { secondaryTextColor } = usePalette();
   const isLandscape = useIsLandscape();
@@ -63,7 +74,6 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
   useAndroidBackButton(requestClose);
 
   const contentPadding = {
-    paddingLeft: insets.left + SPACING.lg,
     paddingRight: insets.right + SPACING.lg,
     paddingBottom: insets.bottom + SPACING.lg,
   };
@@ -81,6 +91,9 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
         // The library's default groups the whole sheet into one screen-reader element.
         accessible={false}
         topInset={topInset}
+        containerStyle={{ marginLeft: leftInset }}
+        // The sheet has one height, so a drag cannot stretch it.
+        overDragResistanceFactor={0}
         enablePanDownToClose={!hasChanges}
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
@@ -90,6 +103,7 @@ export function PinSheet({ pin, topInset, onClose }: PinSheetProps): ReactElemen
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width, height) => onHeightChange(HANDLE_HEIGHT + height)}
           contentContainerStyle={[styles.content, contentPadding]}
         >
           <PinForm
@@ -128,5 +142,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  content: { gap: SPACING.md },
+  content: { gap: SPACING.md, paddingLeft: SPACING.lg },
 });
