@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
+import { keepUnitsOnLine } from '../domain/units/formatValue';
 import { usePalette } from '../hooks/usePalette';
 import { useStrayTapFilter } from '../hooks/useStrayTapFilter';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -59,9 +60,9 @@ export function Dialog({
           />
           <Panel style={styles.card}>
             <AppText role="heading" variant="title">
-              {title}
+              {keepUnitsOnLine(title)}
             </AppText>
-            {body !== undefined && <AppText tone="secondary">{body}</AppText>}
+            {body !== undefined && <AppText tone="secondary">{keepUnitsOnLine(body)}</AppText>}
             {children}
             <ButtonRow
               // New buttons for each question, so that a double tap cannot answer the next one.

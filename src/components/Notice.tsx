@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { keepUnitsOnLine } from '../domain/units/formatValue';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -27,8 +28,8 @@ export function Notice({
     <Panel style={styles.notice}>
       <IconBadge icon={icon} tone={tone} size={40} />
       <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText tone="secondary">{body}</AppText>
+        <AppText variant="heading">{keepUnitsOnLine(title)}</AppText>
+        <AppText tone="secondary">{keepUnitsOnLine(body)}</AppText>
         {action && <TextButton {...action} style={styles.action} />}
       </View>
       {onDismiss && (
