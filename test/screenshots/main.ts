@@ -2,12 +2,12 @@ import { readdirSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Page, ViewportSize } from 'playwright-core';
 
 import { launchChromium } from '../e2e/launchChromium';
-import { openApp } from '../e2e/openApp';
+import { type BrowserApp, openApp } from '../e2e/openApp';
 import { startPreviewServer } from '../e2e/previewServer';
-import { parseArguments, type Variant } from './parseArguments';
+import { type Arguments, parseArguments, type Theme } from './parseArguments';
 import { scaleText } from './scaleText';
 import type { ScreenState } from './ScreenState';
 
@@ -49,45 +49,56 @@ async function waitUntilStill(page: Page): Promise<void> {
   );
 }
 
+async function setTheme({ page }: BrowserApp, theme: Theme): Promise<void> {
+  await page.evaluate(
+    async (settings) => (await window.phoneStartup)?.services.stores.settings.setState(settings),
+    { theme },
+  );
+}
+
+/** Opening the app takes most of the time, so all themes and text scales share one page. */
 async function captureState(
   browser: Browser,
   origin: string,
   { name, prepare, ...stateOptions }: ScreenState,
-  { fileSuffix, textScale, ...variantOptions }: Variant,
+  viewport: ViewportSize,
+  { themes, textScales }: Arguments,
 ): Promise<void> {
-  const app = await openApp(browser, origin, {
-    ...stateOptions,
-    ...variantOptions,
-    deviceScaleFactor: 2,
-  });
+  const app = await openApp(browser, origin, { ...stateOptions, viewport, deviceScaleFactor: 2 });
   try {
     await prepare?.(app);
     await waitUntilStill(app.page);
-    if (textScale !== 1) {
+    for (const textScale of textScales) {
       await scaleText(app.page, textScale);
-      await waitUntilStill(app.page);
+      for (const theme of themes) {
+        await setTheme(app, theme);
+        await waitUntilStill(app.page);
+        const variant = `${theme}-${viewport.width}x${viewport.height}-text${Math.round(textScale * 100)}`;
+        const filePath = path.join(OUTPUT_DIRECTORY, `${name}-${variant}.png`);
+        await app.page.screenshot({ path: filePath, animations: 'disabled' });
+        console.log(path.relative(process.cwd(), filePath));
+      }
     }
-    const filePath = path.join(OUTPUT_DIRECTORY, `${name}${fileSuffix}.png`);
-    await app.page.screenshot({ path: filePath, animations: 'disabled' });
-    console.log(path.relative(process.cwd(), filePath));
   } finally {
     await app.closeApp();
   }
 }
 
 async function captureScreenshots(): Promise<void> {
-  const { nameFilters, variants } = parseArguments();
-  const states = await loadStates(nameFilters);
+  const options = parseArguments();
+  const states = await loadStates(options.nameFilters);
   const browser = await launchChromium();
   try {
     const { origin, stopServer } = await startPreviewServer();
     const runLimited = pLimit(os.availableParallelism());
     const captures = states.flatMap((state) =>
-      variants.map((variant) =>
-        runLimited(captureState, browser, origin, state, variant).catch((error: unknown) => {
-          console.error(`Failed: ${state.name}${variant.fileSuffix}\n${String(error)}`);
-          process.exitCode = 1;
-        }),
+      options.viewports.map((viewport) =>
+        runLimited(captureState, browser, origin, state, viewport, options).catch(
+          (error: unknown) => {
+            console.error(`Failed: name=${state.name}, width=${viewport.width}\n${String(error)}`);
+            process.exitCode = 1;
+          },
+        ),
       ),
     );
     await Promise.all(captures);

@@ -15,6 +15,11 @@ async function disarmAndPressArm(app: BrowserApp): Promise<void> {
   await pressButton(app.page, 'Arm');
 }
 
+async function loseGpsSignal(app: BrowserApp, durationMs: number): Promise<void> {
+  await app.evaluate(({ simulator }) => (simulator.hasGpsSignal = false));
+  await app.advanceTime(durationMs);
+}
+
 export default [
   { name: 'anchor-not-set', route, scenario: 'noModule' },
   { name: 'anchor-waiting-for-fix', route, scenario: 'noModule', hasGpsSignal: false },
@@ -104,4 +109,82 @@ export default [
     prepare: disarmAndPressArm,
   },
   { name: 'anchor-no-imagery', route, scenario: swinging, deviceProfile: { mapProvider: null } },
+  {
+    name: 'anchor-weak-gps',
+    route,
+    scenario: 'anchorGpsLoss',
+    prepare: (app) => app.advanceTime(15_000),
+  },
+  {
+    name: 'anchor-may-be-outside',
+    route,
+    scenario: swinging,
+    prepare: async (app) => {
+      await app.evaluate(({ simulator }) => (simulator.fixOverrides = { accuracyM: 45 }));
+      await app.evaluate(({ services }) => services.anchor.setRadius(10));
+      await app.advanceTime(2000);
+    },
+  },
+  {
+    name: 'anchor-dragging-gps-lost',
+    route,
+    scenario: 'anchorDragging',
+    prepare: async (app) => {
+      await app.advanceTime(DRAGGING_DURATION_MS);
+      await loseGpsSignal(app, 35_000);
+    },
+  },
+  {
+    name: 'anchor-widen',
+    route,
+    scenario: swinging,
+    prepare: ({ page }) => page.getByLabel('Radius', { exact: true }).click(),
+  },
+  {
+    name: 'anchor-panned',
+    route,
+    scenario: swinging,
+    prepare: async ({ page }) => {
+      await page.getByTestId('map').hover({ position: { x: 40, y: 80 } });
+      await page.mouse.down();
+      await page.mouse.move(200, 100, { steps: 4 });
+      await page.mouse.up();
+    },
+  },
+  {
+    name: 'anchor-arm-outside',
+    route,
+    scenario: swinging,
+    prepare: async (app) => {
+      await app.evaluate(({ services }) => services.anchor.setRadius(10));
+      await disarmAndPressArm(app);
+    },
+  },
+  {
+    name: 'anchor-notification-offer',
+    route,
+    scenario: swinging,
+    permissions: { notifications: 'requestable' },
+    prepare: disarmAndPressArm,
+  },
+  {
+    name: 'anchor-not-armed-yet',
+    route,
+    scenario: swinging,
+    permissions: { notifications: 'requestable' },
+    prepare: async (app) => {
+      await disarmAndPressArm(app);
+      await loseGpsSignal(app, 12_000);
+      await pressButton(app.page, 'Not now');
+    },
+  },
+  {
+    name: 'anchor-background-failure',
+    route,
+    scenario: swinging,
+    prepare: (app) =>
+      app.evaluate(({ services }) =>
+        services.stores.position.setState({ hasBackgroundStartFailed: true }),
+      ),
+  },
 ] satisfies ScreenState[];

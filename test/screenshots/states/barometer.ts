@@ -14,4 +14,13 @@ export default [
   },
   { name: 'barometer-unavailable', route, scenario: 'noModule', hasPressureSensor: false },
   { name: 'barometer-permission-denied', route, scenario: 'permissionDenied' },
+  {
+    name: 'barometer-silent',
+    route,
+    scenario: 'sampleHistory',
+    prepare: async (app) => {
+      await app.evaluate(({ adapters }) => adapters.pressureSensor.listeners.removeAllListeners());
+      await app.advanceTime(240_000);
+    },
+  },
 ] satisfies ScreenState[];

@@ -1,4 +1,5 @@
 import type { BrowserApp } from '../../e2e/openApp';
+import { pressButton } from '../../e2e/userActions';
 import type { ScreenState } from '../ScreenState';
 
 const scenario = 'noModule';
@@ -43,6 +44,16 @@ export default [
       await app.evaluate(
         ({ services }) => void services.stores.settings.setState({ fuelUnit: undefined }),
       );
+    },
+  },
+  {
+    name: 'failure-database-deleted',
+    scenario,
+    prepare: async (app) => {
+      await reloadDatabaseAfter(app, 'DROP TABLE pins');
+      await pressButton(app.page, 'Delete saved data');
+      await pressButton(app.page, 'Delete');
+      await app.page.getByText('Saved data deleted').waitFor();
     },
   },
 ] satisfies ScreenState[];

@@ -10,6 +10,17 @@ async function recordForSeconds(app: BrowserApp, seconds: number): Promise<void>
   await app.advanceTime(seconds * 1000);
 }
 
+async function savePin({ page }: BrowserApp): Promise<void> {
+  await longPressMap(page);
+  await typeText(page, 'Name', LONGEST_NAME);
+  await pressButton(page, 'Save');
+}
+
+async function editPin(app: BrowserApp): Promise<void> {
+  await savePin(app);
+  await app.page.getByLabel(`Pin ${LONGEST_NAME}`).click();
+}
+
 export default [
   { name: 'map-idle', route, scenario: 'noModule' },
   {
@@ -74,15 +85,32 @@ export default [
       await typeText(page, 'Name', `${LONGEST_NAME}ranée`);
     },
   },
+  { name: 'map-pin-saved', route, scenario: 'noModule', prepare: savePin },
+  { name: 'map-pin-edit', route, scenario: 'noModule', prepare: editPin },
   {
-    name: 'map-pin-edit',
+    name: 'map-pin-delete',
+    route,
+    scenario: 'noModule',
+    prepare: async (app) => {
+      await editPin(app);
+      await pressButton(app.page, 'Delete');
+    },
+  },
+  {
+    name: 'map-pin-discard',
     route,
     scenario: 'noModule',
     prepare: async ({ page }) => {
       await longPressMap(page);
-      await typeText(page, 'Name', LONGEST_NAME);
-      await pressButton(page, 'Save');
-      await page.getByLabel(`Pin ${LONGEST_NAME}`).click();
+      await typeText(page, 'Name', 'Reef');
+      await pressButton(page, 'Cancel');
     },
+  },
+  {
+    name: 'map-alarm-and-notice',
+    route,
+    scenario: 'overheat',
+    permissions: { backgroundLocation: 'requestable' },
+    prepare: (app) => recordForSeconds(app, 20),
   },
 ] satisfies ScreenState[];

@@ -62,4 +62,18 @@ export default [
     deviceProfile: { requiresForegroundService: true },
     permissions: { location: 'requestable', notifications: 'requestable' },
   },
+  {
+    name: 'module-switch',
+    route,
+    prepare: ({ page }) => pressButton(page, /Connect to HMSoft/),
+  },
+  {
+    name: 'module-scan-failed',
+    route,
+    scenario: 'noModule',
+    prepare: (app) =>
+      app.evaluate(({ services }) =>
+        services.stores.scan.setState({ scanStatus: 'failed', discoveredModules: [] }),
+      ),
+  },
 ] satisfies ScreenState[];

@@ -1,5 +1,6 @@
 import type { BrowserApp } from '../../e2e/openApp';
 import { pressButton } from '../../e2e/userActions';
+import { LONGEST_NAME } from '../preparation';
 import type { ScreenState } from '../ScreenState';
 
 const route = '/trips/morning-run';
@@ -48,4 +49,17 @@ export default [
   },
   { name: 'replay-no-imagery', route, scenario, deviceProfile: { mapProvider: null } },
   { name: 'replay-deleted-trip', route, scenario: 'noModule' },
+  {
+    name: 'replay-longest-name',
+    route,
+    scenario,
+    settings: { speedUnit: 'kmh', tempUnit: 'F' },
+    prepare: async (app) => {
+      await playForSeconds(app, 12);
+      await app.page.evaluate(
+        async (name) => (await window.phoneStartup)?.services.trips.renameTrip('morning-run', name),
+        LONGEST_NAME,
+      );
+    },
+  },
 ] satisfies ScreenState[];

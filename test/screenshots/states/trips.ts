@@ -40,4 +40,13 @@ export default [
       await app.restartApp();
     },
   },
+  {
+    name: 'trips-delete',
+    route,
+    scenario,
+    prepare: async ({ page }) => {
+      await swipeLeft(page, 'Morning run');
+      await page.getByText('Delete', { exact: true }).first().click();
+    },
+  },
 ] satisfies ScreenState[];
