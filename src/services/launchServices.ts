@@ -1,4 +1,5 @@
 import type { AnchorService } from './anchor/AnchorService';
+import { restoreAnchorWatch } from './anchor/restoreAnchorWatch';
 import { startAnchorNotifications } from './anchor/startAnchorNotifications';
 import { startBackupNotifications } from './anchor/startBackupNotifications';
 import type { BarometerService } from './BarometerService';
@@ -30,7 +31,7 @@ async function resumeMonitoring(
     stores.settings.persist.rehydrate(),
     services.permissions.refreshPermissions(),
   ]);
-  await stores.anchorWatch.persist.rehydrate();
+  await restoreAnchorWatch(context);
 
   stores.app.setState({ isForeground: appLifecycle.isForeground(), isRestored: true });
   appLifecycle.addForegroundListener((isForeground) => {

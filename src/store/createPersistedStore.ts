@@ -8,13 +8,22 @@ export type PersistedStore<State> = StoreApi<State> & {
 interface PersistedFormat<State> {
   key: string;
   defaultState: State;
-  /** Must accept anything, including a value written by another release. */
-  parseStoredState(storedValue: unknown): State;
+  /** For `persist.rehydrate`. Must accept anything, including a value from another release. */
+  parseStoredState?(storedValue: unknown): State;
 }
 
 const FORMAT_VERSION = 1;
 
-/** The store holds `defaultState` until `persist.rehydrate` is called. */
+/** The unvalidated state in a store's `storedText`; undefined if the text is damaged. */
+export function extractStoredValue(storedText: string): unknown {
+  try {
+    return JSON.parse(storedText)?.state;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Writes every change to `storage`. The store holds `defaultState` until it is restored. */
 export function createPersistedStore<State>(
   storage: StateStorage,
   { key, defaultState, parseStoredState }: PersistedFormat<State>,

@@ -1,11 +1,7 @@
 import type { StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  type AnchorWatch,
-  DEFAULT_ANCHOR_WATCH,
-  parseStoredAnchorWatch,
-} from '../domain/anchor/anchorWatch';
+import { type AnchorWatch, DEFAULT_ANCHOR_WATCH } from '../domain/anchor/anchorWatch';
 import { DEFAULT_SETTINGS, parseStoredSettings, type Settings } from '../domain/settings/settings';
 import type { PermissionSnapshot } from '../platform/Permissions';
 import { type AlarmState, INITIAL_ALARM_STATE } from './alarmState';
@@ -30,7 +26,7 @@ import { INITIAL_TRIP_STATE, type TripState } from './tripState';
 
 const SETTINGS_KEY = 'telltale.settings';
 /** The watch is kept outside SQLite so that it works when the database does not. */
-const ANCHOR_WATCH_KEY = 'telltale.anchorWatch';
+export const ANCHOR_WATCH_KEY = 'telltale.anchorWatch';
 
 /** Screens read the stores; only services write them. */
 export interface Stores {
@@ -59,7 +55,6 @@ export function createStores(storage: StateStorage): Stores {
     anchorWatch: createPersistedStore(storage, {
       key: ANCHOR_WATCH_KEY,
       defaultState: DEFAULT_ANCHOR_WATCH,
-      parseStoredState: parseStoredAnchorWatch,
     }),
     app: createStore(() => INITIAL_APP_STATE),
     barometer: createStore(() => INITIAL_BAROMETER_STATE),

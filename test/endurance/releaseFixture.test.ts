@@ -3,7 +3,6 @@ import { join } from 'node:path';
 
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { FakeClock } from '../fakes/FakeClock';
-import { getWatchState } from '../support/anchorActions';
 import { getFaults } from '../support/engineActions';
 import { getPins } from '../support/storageActions';
 import { getTrips } from '../support/tripActions';
@@ -41,12 +40,15 @@ describe('the stored data of release 1.0.0', () => {
     expect(app.services.stores.settings.getState()).toMatchObject(expectedSettings);
   });
 
-  it('resumes the anchor watch', () => {
-    expect(getWatchState(app)).toBe('silenced');
-    expect(app.services.stores.anchorWatch.getState()).toMatchObject({
-      anchor: { lat: 43.05, lon: 6.2 },
-      radiusM: 55,
-    });
+  it('keeps every field of the anchor watch', () => {
+    const { state } = JSON.parse(readFixture('telltale.anchorWatch.json'));
+    // A launch by the user restarts the GPS timeout.
+    const expectedWatch = { ...state, armed: { ...state.armed, gpsTimeoutStartMs: SAVED_AT_MS } };
+    expect(app.services.stores.anchorWatch.getState()).toMatchObject(expectedWatch);
+  });
+
+  it('does not report the anchor watch as damaged', () => {
+    expect(app.adapters.notifier.postedAlerts).toEqual([]);
   });
 
   it('keeps the faults', () => {

@@ -16,7 +16,7 @@ const endedAlarmSchema = z.object({
   maximumDistanceM: z.number(),
 });
 
-const armedWatchSchema = z.object({
+export const armedWatchSchema = z.object({
   armedAtMs: z.number(),
   lastDistanceM: z.number(),
   /** Lets a new runtime skip a fix that the previous one already evaluated. */
@@ -30,7 +30,7 @@ const armedWatchSchema = z.object({
   endedAlarm: z.nullable(endedAlarmSchema),
 });
 
-const anchorWatchSchema = z.object({
+export const anchorWatchSchema = z.object({
   anchor: z.nullable(z.object({ lat: z.number(), lon: z.number() })),
   radiusM: z.int().check(z.gte(MINIMUM_RADIUS_M), z.lte(MAXIMUM_RADIUS_M)),
   /** Null while the watch is off. */
@@ -44,10 +44,6 @@ export type AnchorWatch = z.infer<typeof anchorWatchSchema>;
 export type AnchorWatchState = 'off' | 'armed' | 'alarming' | 'silenced';
 
 export const DEFAULT_ANCHOR_WATCH: AnchorWatch = { anchor: null, radiusM: 40, armed: null };
-
-export function parseStoredAnchorWatch(storedValue: unknown): AnchorWatch {
-  return z.catch(anchorWatchSchema, DEFAULT_ANCHOR_WATCH).parse(storedValue);
-}
 
 export function isCauseSounding(cause: AlarmCause | null | undefined): boolean {
   return cause?.mutedAtMs === null;

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { ALARM_SOUNDS, type AlarmSound } from '../alarm/sounds';
+import { type FieldSchemas, pickValidFields } from '../storage/storedFields';
 
 export interface Settings {
   tempUnit: 'C' | 'F';
@@ -59,7 +60,7 @@ function checkRange(field: keyof typeof SETTING_RANGES): z.core.$ZodCheck<number
   return [z.gte(SETTING_RANGES[field].minimum), z.lte(SETTING_RANGES[field].maximum)];
 }
 
-const FIELD_SCHEMAS: { [Field in keyof Settings]: z.ZodMiniType<Settings[Field]> } = {
+const FIELD_SCHEMAS: FieldSchemas<Settings> = {
   tempUnit: z.enum(['C', 'F']),
   speedUnit: z.enum(['kn', 'kmh', 'mph']),
   fuelUnit: z.enum(['lph', 'gph']),
@@ -93,11 +94,7 @@ export function areSettingsValid(settings: Settings): boolean {
 
 /** Restores stored settings. A damaged or missing field, or an unordered pair, gets its default. */
 export function parseStoredSettings(storedValue: unknown): Settings {
-  const storedFields = z.catch(z.record(z.string(), z.unknown()), {}).parse(storedValue);
-  const validEntries = Object.entries(FIELD_SCHEMAS)
-    .filter(([field, schema]) => schema.safeParse(storedFields[field]).success)
-    .map(([field]) => [field, storedFields[field]]);
-  const settings: Settings = { ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) };
+  const settings = { ...DEFAULT_SETTINGS, ...pickValidFields(FIELD_SCHEMAS, storedValue) };
   for (const [lower, upper] of ORDERED_FIELD_PAIRS) {
     if (settings[lower] >= settings[upper]) {
       settings[lower] = DEFAULT_SETTINGS[lower];
