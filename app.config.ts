@@ -3,8 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.telltale.marine';
-const DARK_SCREEN_COLOR = '#020617';
-const LIGHT_SCREEN_COLOR = '#F1F5F9';
+/** The default theme's screen color. It applies in both system modes, so no launch flashes white. */
+const LAUNCH_BACKGROUND_COLOR = '#020617';
 const NOTIFICATION_COLOR = '#0369A1';
 
 const LOCATION_TEXT =
@@ -26,13 +26,17 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
-  backgroundColor: DARK_SCREEN_COLOR,
+  backgroundColor: LAUNCH_BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { UIBackgroundModes: ['audio'] },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      // Applies over the splash screen, until the app sets the style of its theme.
+      UIStatusBarStyle: 'UIStatusBarStyleLightContent',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -62,10 +66,9 @@ const config: ExpoConfig = {
     [
       'expo-splash-screen',
       {
-        image: './assets/images/splash-light.png',
+        image: './assets/images/splash.png',
         imageWidth: 180,
-        backgroundColor: LIGHT_SCREEN_COLOR,
-        dark: { image: './assets/images/splash-dark.png', backgroundColor: DARK_SCREEN_COLOR },
+        backgroundColor: LAUNCH_BACKGROUND_COLOR,
       },
     ],
     [

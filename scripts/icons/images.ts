@@ -6,19 +6,12 @@ interface Image {
   svg: string;
 }
 
-const DARK_COLORS: DialColors = {
+const DIAL_COLORS: DialColors = {
   arcColor: '#38BDF8',
   trackColor: '#273449',
   redlineColor: '#EF4444',
   needleColor: '#7DD3FC',
   tickColor: '#64748B',
-};
-const LIGHT_COLORS: DialColors = {
-  arcColor: '#0369A1',
-  trackColor: '#CBD5E1',
-  redlineColor: '#DC2626',
-  needleColor: '#0369A1',
-  tickColor: '#94A3B8',
 };
 /** Android uses only the alpha channel of themed and notification icons. */
 const MASK_COLORS: DialColors = {
@@ -51,12 +44,12 @@ const ADAPTIVE_WIDTH_RATIO = 0.49;
 const SPLASH_WIDTH_RATIO = 0.84;
 
 export const IMAGES: Image[] = [
-  createImage('icon.png', 1024, BACKGROUND + drawScaledDial(DARK_COLORS, 0.76)),
+  createImage('icon.png', 1024, BACKGROUND + drawScaledDial(DIAL_COLORS, 0.76)),
   createImage('adaptive-icon-background.png', 1024, BACKGROUND),
   createImage(
     'adaptive-icon-foreground.png',
     1024,
-    drawScaledDial(DARK_COLORS, ADAPTIVE_WIDTH_RATIO),
+    drawScaledDial(DIAL_COLORS, ADAPTIVE_WIDTH_RATIO),
   ),
   createImage(
     'adaptive-icon-monochrome.png',
@@ -64,6 +57,5 @@ export const IMAGES: Image[] = [
     drawScaledDial(MASK_COLORS, ADAPTIVE_WIDTH_RATIO),
   ),
   createImage('notification-icon.png', 96, drawScaledDial(MASK_COLORS, 0.92)),
-  createImage('splash-dark.png', 1024, drawScaledDial(DARK_COLORS, SPLASH_WIDTH_RATIO)),
-  createImage('splash-light.png', 1024, drawScaledDial(LIGHT_COLORS, SPLASH_WIDTH_RATIO)),
+  createImage('splash.png', 1024, drawScaledDial(DIAL_COLORS, SPLASH_WIDTH_RATIO)),
 ];
