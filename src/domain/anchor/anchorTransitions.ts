@@ -54,7 +54,8 @@ function evaluateGpsRecovery(armed: ArmedWatch, fixTimeMs: number, nowMs: number
   const endedAlarm = {
     cause: 'gpsLost' as const,
     startedAtMs: armed.gpsLost.startedAtMs,
-    endedAtMs: fixTimeMs,
+    // Not `fixTimeMs`, which in a late batch can precede `startedAtMs`.
+    endedAtMs: nowMs,
     maximumDistanceM: armed.lastDistanceM,
   };
   // A report of drift matters more to the skipper, so a GPS outage does not replace it.

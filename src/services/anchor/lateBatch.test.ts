@@ -48,6 +48,13 @@ it('measures the GPS timeout from the time of the fix, not of its delivery', asy
   expect(getWatchState(app)).toBe('alarming');
 });
 
+it('ends GPS lost at the delivery, since a fix of the batch can precede the alarm', async () => {
+  await app.advanceTimeWithAudioTicks(1000);
+  await app.sendFixBatch([createFix(25, 5), createFix(1, 5)]);
+  const { armed } = app.services.stores.anchorWatch.getState();
+  expect(armed?.endedAlarm?.endedAtMs).toBe(app.adapters.clock.getTimeMs());
+});
+
 it('moves the backup series to the newest fix of the batch', async () => {
   await app.sendFixBatch([createFix(40, 5), createFix(20, 5), createFix(1, 5)]);
   expect(listScheduledDelaysMs(app)[0]).toBe(34_000);
