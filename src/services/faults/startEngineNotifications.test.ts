@@ -68,6 +68,13 @@ describe('with the phone locked', () => {
     expect(app.adapters.notifier.shownById.size).toBe(0);
   });
 
+  it('removes the Lost notification of an earlier process when frames return', async () => {
+    await app.advanceTimeWithAudioTicks(6000);
+    await app.restartApp();
+    await app.sendRapidFrame({ rpm: 2000 });
+    expect(app.adapters.notifier.shownById.size).toBe(0);
+  });
+
   it('posts no voltage warning', async () => {
     await app.sendDynamicFrame({ voltage: 11 });
     expect(listPostedTitles()).toEqual([]);

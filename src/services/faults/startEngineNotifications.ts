@@ -55,8 +55,11 @@ export function startEngineNotifications(context: ServiceContext): void {
 
   stores.faults.subscribe(syncFaultNotifications);
   ticker.addTickListener(syncFaultNotifications);
-  stores.module.subscribe(({ hasLossNotice }, previous) => {
-    if (hasLossNotice === previous.hasLossNotice) return;
+  stores.module.subscribe(({ hasLossNotice, monitoringStatus }, previous) => {
+    // A connection also removes the notification that an earlier process posted.
+    const hasConnected =
+      monitoringStatus === 'connected' && previous.monitoringStatus !== 'connected';
+    if (hasLossNotice === previous.hasLossNotice && !hasConnected) return;
     const isLostInBackground = hasLossNotice && !stores.app.getState().isForeground;
     lostNotification.syncNotification(isLostInBackground ? MODULE_LOST_REQUEST : null);
   });
