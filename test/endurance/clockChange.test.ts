@@ -95,3 +95,10 @@ describe.each([
     expect(app.services.stores.barometer.getState().readings.at(-1)?.value).toBe(1010);
   });
 });
+
+it('treats a forward change of 30 s as an outage, and raises GPS lost at the next tick', async () => {
+  await armAtOrigin(app);
+  app.adapters.clock.changeSystemTime(30_000);
+  await app.advanceTime(250);
+  expect(app.adapters.alarmPlayer.playingLoop).toBe('gpsLost');
+});
