@@ -41,9 +41,11 @@ export class Simulator {
   startSimulation(): void {
     const { clock } = this.adapters;
     this.module.startSending(clock, this.startTimeMs);
+    // A restart has no lead-in, so its first interval fires after second 0.
+    this.runDueEvent();
     clock.startInterval(() => {
       this.emitSensorReadings();
-      this.scenario.eventsBySecond[Math.round(this.getSeconds())]?.(this);
+      this.runDueEvent();
     }, SENSOR_INTERVAL_MS);
   }
 
@@ -58,6 +60,10 @@ export class Simulator {
 
   private getSeconds(): number {
     return (this.adapters.clock.getTimeMs() - this.startTimeMs) / 1000;
+  }
+
+  private runDueEvent(): void {
+    this.scenario.eventsBySecond[Math.round(this.getSeconds())]?.(this);
   }
 
   private emitSensorReadings(): void {
