@@ -10,7 +10,7 @@ import {
 } from './fakes/createFakeAdapters';
 import { settlePromises } from './fakes/settlePromises';
 
-/** Where a fix is, unless the test says otherwise. */
+/** The default coordinate of `sendFix`. */
 export const ORIGIN: Coordinate = { lat: 43.05, lon: 6.2 };
 
 export function getCoordinateNorthOfOrigin(distanceM: number): Coordinate {

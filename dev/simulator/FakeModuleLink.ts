@@ -105,7 +105,7 @@ export class FakeModuleLink implements ModuleLink {
     this.dropLink();
   }
 
-  /** The radio link breaks. */
+  /** Closes the connection from the module's side, as a loss of signal does. */
   dropLink(): void {
     const request = this.openRequest;
     this.openRequest = null;

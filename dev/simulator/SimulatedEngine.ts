@@ -15,7 +15,7 @@ export interface EngineValues {
 /** The values that differ from a steady cruise, `seconds` after the scenario's start. */
 export type EngineProfile = (seconds: number) => Partial<EngineValues>;
 
-const CRUISE_RPM = 3200;
+export const CRUISE_RPM = 3200;
 const CRUISE_FUEL_LPH = 21.9;
 
 export function estimateFuelLph(rpm: number): number {
@@ -43,7 +43,7 @@ export class SimulatedEngine {
     private readonly getProfileValues: EngineProfile,
   ) {}
 
-  /** Holds these values from now on, whatever the profile says. */
+  /** Overrides these fields of the profile from now on. */
   setValues(values: Partial<EngineValues>): void {
     this.overrides = { ...this.overrides, ...values };
   }
@@ -58,11 +58,14 @@ export class SimulatedEngine {
   }
 
   encodeRapidSentence(seconds: number): string {
-    return encodeRapidSentence({ engineInstance: this.engineInstance, ...this.getValues(seconds) });
+    return encodeRapidSentence(this.getFrameValues(seconds));
   }
 
   encodeDynamicSentence(seconds: number): string {
-    const { engineInstance } = this;
-    return encodeDynamicSentence({ engineInstance, ...this.getValues(seconds) });
+    return encodeDynamicSentence(this.getFrameValues(seconds));
+  }
+
+  private getFrameValues(seconds: number): EngineValues & { engineInstance: number } {
+    return { engineInstance: this.engineInstance, ...this.getValues(seconds) };
   }
 }

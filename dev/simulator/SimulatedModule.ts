@@ -16,7 +16,7 @@ function corruptSentence(sentence: string): string {
 
 /** Sends the sentences of its engines through the link. */
 export class SimulatedModule {
-  /** While false, the BLE link stays open but carries nothing. */
+  /** While false, the BLE link stays open but delivers no notifications. */
   isSending = true;
   /** While true, every seventh sentence fails its checksum. */
   isCorrupting = false;

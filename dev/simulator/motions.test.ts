@@ -1,22 +1,21 @@
+import { range } from 'd3-array';
+
 import { getCruisingState, getDraggingState, getSwingingState } from './motions';
-import { createSampleTrips } from './sampleTrips';
-import { type ChartPoint, getOffshoreDistanceM, toChartPoint } from './terrain';
+import { SCENARIOS } from './scenarios';
+import { getOffshoreDistanceM } from './terrain';
 
-const MINIMUM_CLEARANCE_M = 30;
-
-function getClearanceM(points: ChartPoint[]): number {
-  return Math.min(...points.map((point) => getOffshoreDistanceM(point, 1)));
-}
+const MAXIMUM_LEAD_IN_SECONDS = Math.max(
+  ...Object.values(SCENARIOS).map(({ leadInSeconds }) => leadInSeconds),
+);
 
 it.each([
   ['cruising', getCruisingState],
   ['swinging', getSwingingState],
   ['dragging', getDraggingState],
-])('keeps a %s boat off the land for an hour', (_name, getBoatState) => {
-  const points = Array.from({ length: 4500 }, (_, index) => getBoatState(index - 900).point);
-  expect(getClearanceM(points)).toBeGreaterThan(MINIMUM_CLEARANCE_M);
-});
+])('keeps a %s boat over 30 m offshore from the lead-in to hour 1', (_name, getBoatState) => {
+  const offshoreDistancesM = range(-MAXIMUM_LEAD_IN_SECONDS, 3600).map((seconds) =>
+    getOffshoreDistanceM(getBoatState(seconds).point, 1),
+  );
 
-it.each(createSampleTrips(0))('keeps the sample trip $trip.id off the land', ({ points }) => {
-  expect(getClearanceM(points.map(toChartPoint))).toBeGreaterThan(MINIMUM_CLEARANCE_M);
+  expect(Math.min(...offshoreDistancesM)).toBeGreaterThan(30);
 });

@@ -6,7 +6,7 @@ import type { ChartPoint } from './terrain';
 export type Motion = (seconds: number) => { point: ChartPoint; bowHeadingDeg: number };
 
 /** 18.6 kn. */
-const CRUISE_SPEED_MS = 9.57;
+export const CRUISE_SPEED_MS = 9.57;
 
 /** Clockwise around the main island. */
 // prettier-ignore

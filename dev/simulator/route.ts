@@ -7,7 +7,7 @@ import type { ChartPoint } from './terrain';
 const SEGMENT_COUNT = 2000;
 
 /** A smooth curve guided by waypoints, measured along its length. */
-interface Route {
+export interface Route {
   lengthM: number;
   getPoint(distanceM: number): ChartPoint;
 }

@@ -1,13 +1,17 @@
 import { scaleLinear } from 'd3-scale';
 
+import { HOUR_MS } from '../../src/domain/time/elapsedTime';
 import { createTrip, finishTrip, type TrackPoint, type Trip } from '../../src/domain/trips/trip';
-import { createPassage, getBearingDeg } from './route';
-import { estimateFuelLph } from './SimulatedEngine';
+import { CRUISE_SPEED_MS } from './motions';
+import { createPassage, getBearingDeg, type Route } from './route';
+import { CRUISE_RPM, estimateFuelLph } from './SimulatedEngine';
 import { type ChartPoint, toCoordinate } from './terrain';
 
-const HOUR_MS = 3_600_000;
 const POINT_INTERVAL_SECONDS = 5;
 const IDLE_SPEED_MS = 2;
+const IDLE_RPM = 900;
+/** The throttle opens over this distance after departure, and closes over it before arrival. */
+const THROTTLE_RAMP_M = 400;
 
 interface TripPlan {
   id: string;
@@ -40,14 +44,13 @@ const TRIP_PLANS: TripPlan[] = [
   },
 ];
 
-const getRpmAtSpeed = scaleLinear([IDLE_SPEED_MS, 9.57], [900, 3200]);
+const getRpmAtSpeed = scaleLinear([IDLE_SPEED_MS, CRUISE_SPEED_MS], [IDLE_RPM, CRUISE_RPM]);
 
-function createTrackPoints(plan: TripPlan, startedAtMs: number): TrackPoint[] {
-  const route = createPassage(plan.waypoints);
+function createTrackPoints(plan: TripPlan, route: Route, startedAtMs: number): TrackPoint[] {
   const points: TrackPoint[] = [];
   for (let seconds = 0, distanceM = 0; distanceM < route.lengthM;) {
-    // The throttle opens after departure, varies under way and closes before arrival.
-    const throttleLimit = Math.min(1, distanceM / 400, (route.lengthM - distanceM) / 400);
+    const distanceToNearerEndM = Math.min(distanceM, route.lengthM - distanceM);
+    const throttleLimit = Math.min(1, distanceToNearerEndM / THROTTLE_RAMP_M);
     const throttle = throttleLimit * (0.85 + 0.15 * Math.sin(seconds / 70));
     const speedMs = IDLE_SPEED_MS + (plan.topSpeedMs - IDLE_SPEED_MS) * throttle;
     const rpm = Math.round(getRpmAtSpeed(speedMs));
@@ -72,12 +75,13 @@ function createTrackPoints(plan: TripPlan, startedAtMs: number): TrackPoint[] {
 export function createSampleTrips(nowMs: number): { trip: Trip; points: TrackPoint[] }[] {
   return TRIP_PLANS.map((plan) => {
     const startedAtMs = Math.round(nowMs - plan.hoursAgo * HOUR_MS);
-    const points = createTrackPoints(plan, startedAtMs);
+    const route = createPassage(plan.waypoints);
+    const points = createTrackPoints(plan, route, startedAtMs);
     const trip: Trip = {
       ...createTrip(plan.id, startedAtMs),
       name: plan.name,
       endedAtMs: startedAtMs + (points.length - 1) * POINT_INTERVAL_SECONDS * 1000,
-      distanceM: createPassage(plan.waypoints).lengthM,
+      distanceM: route.lengthM,
       maxSpeedMs: Math.max(...points.map(({ speedMs }) => speedMs ?? 0)),
       pointCount: points.length,
     };

@@ -7,13 +7,13 @@ import { upsertTrip } from '../../src/database/tripRepository';
 import type { PressureReading } from '../../src/domain/barometer/pressure';
 import type { Fault } from '../../src/domain/faults/fault';
 import type { Pin } from '../../src/domain/pins/pin';
+import { MINUTE_MS } from '../../src/domain/time/elapsedTime';
 import type { SqlDatabase } from '../../src/platform/SqlDatabase';
 import { ANCHOR_POINT } from './motions';
 import { createSampleTrips } from './sampleTrips';
 import { toCoordinate } from './terrain';
 import { getPressureHPa } from './weather';
 
-const MINUTE_MS = 60_000;
 const PRESSURE_INTERVAL_MINUTES = 5;
 
 // prettier-ignore

@@ -37,18 +37,22 @@ export function toChartPoint(coordinate: Coordinate): ChartPoint {
 }
 
 /**
- * Sums noise octaves from `longestM` down to `shortestM` in wavelength. The first has an
+ * Sums noise octaves from `maximumWavelengthM` down to `minimumWavelengthM`. The first has an
  * amplitude of 1, and each further one `gain` times that of the one before.
  */
 export function getFractalNoise(
   [eastM, northM]: ChartPoint,
-  longestM: number,
-  shortestM: number,
+  maximumWavelengthM: number,
+  minimumWavelengthM: number,
   gain: number,
 ): number {
   let sum = 0;
   let amplitude = 1;
-  for (let wavelengthM = longestM; wavelengthM >= shortestM; wavelengthM /= 2.5) {
+  for (
+    let wavelengthM = maximumWavelengthM;
+    wavelengthM >= minimumWavelengthM;
+    wavelengthM /= 2.5
+  ) {
     // The offset keeps the octaves from sharing a zero at the origin.
     sum += amplitude * sampleNoise(eastM / wavelengthM + wavelengthM, northM / wavelengthM);
     amplitude *= gain;

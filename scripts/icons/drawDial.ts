@@ -1,3 +1,5 @@
+import { toRadians } from '../../src/domain/navigation/geodesy';
+
 export interface DialColors {
   arcColor: string;
   trackColor: string;
@@ -21,7 +23,7 @@ const TICK_ANGLES_DEG = [-120, -90, -60, -30, 0, 60, 90, 120];
 const PIVOT_OFFSET_Y = 15;
 
 function formatPoint(radius: number, angleDeg: number): string {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = toRadians(angleDeg);
   return `${(radius * Math.sin(angleRad)).toFixed(2)} ${(-radius * Math.cos(angleRad)).toFixed(2)}`;
 }
 

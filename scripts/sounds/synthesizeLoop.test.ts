@@ -25,12 +25,15 @@ describe.each(AUDIBLE_LOOPS)('%s', (loop) => {
     expect(getRmsLevelDbfs(samples)).toBeGreaterThan(-9);
   });
 
-  it('has no step or change of slope where the loop joins', () => {
-    const [first, second] = samples;
-    const last = samples[samples.length - 1];
+  it('starts at zero amplitude', () => {
+    expect(samples[0]).toBe(0);
+  });
 
-    expect(first).toBe(0);
-    expect(Math.abs(second - first - (first - last))).toBeLessThan(FULL_SCALE / 100);
+  it('keeps its slope across the loop boundary', () => {
+    const slopeBefore = samples[0] - samples[samples.length - 1];
+    const slopeAfter = samples[1] - samples[0];
+
+    expect(Math.abs(slopeAfter - slopeBefore)).toBeLessThan(FULL_SCALE / 100);
   });
 
   it('is shorter than the 30 s limit of an iOS notification sound', () => {

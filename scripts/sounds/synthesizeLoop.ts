@@ -50,7 +50,7 @@ function createToneSignal(periodS: number, harmonics: number[], tones: Tone[]): 
   };
 }
 
-/** Sweeps 750–1650 Hz once a second. Each sweep spans exactly 1200 cycles, so its phase joins. */
+/** Sweeps 750–1650 Hz once a second. Each sweep spans exactly 1200 cycles, so its phase is continuous. */
 function getSirenAmplitude(timeS: number): number {
   const centerHz = 1200;
   const deviationHz = 450;

@@ -21,7 +21,7 @@ export class FakeClock extends VirtualClock {
     this.timeMs = endMs;
   }
 
-  /** Moves the wall clock as the user would in system settings; intervals keep their rhythm. */
+  /** Shifts the system clock by `offsetMs`. Each interval keeps its remaining delay. */
   changeSystemTime(offsetMs: number): void {
     this.timeMs += offsetMs;
     for (const interval of this.intervals) interval.dueAtMs += offsetMs;

@@ -15,7 +15,7 @@ export class FakePermissions implements Permissions {
     isLocationPrecise: true,
     isLocationServiceEnabled: true,
   };
-  /** What the user answers to a system prompt. */
+  /** The status that a system prompt gives a `requestable` permission. */
   promptAnswer: 'granted' | 'denied' = 'granted';
   readonly requestedNames: PermissionName[] = [];
   readonly openedPages: SystemSettingsPage[] = [];

@@ -11,7 +11,7 @@ function createRow(columnNames: string[], values: unknown[]): object {
 
 /** Real SQLite through sql.js, with injectable failures. */
 export class InMemorySqlDatabase implements SqlDatabase {
-  /** When set, `openConnection` rejects with it. */
+  /** When set, `openConnection` rejects with it, until `deleteDatabase` clears it. */
   openError: Error | null = null;
   /** When set, `executeStatement` rejects with it. */
   writeError: Error | null = null;

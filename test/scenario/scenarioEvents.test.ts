@@ -2,8 +2,12 @@ import { parseScenario } from './scenarioEvents';
 
 const VALID_LINE = '{"atMs":100,"type":"snapshot"}';
 
-it('skips blank lines and accepts CRLF', () => {
-  expect(parseScenario(`${VALID_LINE}\r\n\r\n${VALID_LINE}\r\n`)).toHaveLength(2);
+it('skips blank lines', () => {
+  expect(parseScenario(`${VALID_LINE}\n\n${VALID_LINE}\n`)).toHaveLength(2);
+});
+
+it('accepts CRLF line endings', () => {
+  expect(parseScenario(`${VALID_LINE}\r\n${VALID_LINE}\r\n`)).toHaveLength(2);
 });
 
 it.each([

@@ -4,7 +4,7 @@ import { getModuleConnectionState } from '../../src/store/moduleState';
 import { getCurrentSpeedMs } from '../../src/store/positionState';
 import type { TestApp } from '../TestApp';
 
-/** The app's state as a skipper would see and hear it. */
+/** Reads the displayed and audible state from the stores and the fake alarm player. */
 export function takeSnapshot({ adapters, services: { stores } }: TestApp) {
   const { monitoringStatus, rejectedFrameCount } = stores.module.getState();
   const { engineInstances, sample } = stores.engine.getState();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { SimulatedPhone } from '../phone/startPhone';
 import { createPermissionStatuses } from '../phone/configureAdapters';
+import type { SimulatedPhone } from '../phone/startPhone';
 import { Checkbox } from './Checkbox';
 
 export function PhoneControls({ phone }: { phone: SimulatedPhone }): ReactElement {

@@ -42,7 +42,7 @@
   width: 400px;
 }
 
-.panel :is(h1, p, ul) {
+.panel :is(h1, p) {
   margin: 0;
 }
 

@@ -1,0 +1,8 @@
+import { createSampleTrips } from './sampleTrips';
+import { getOffshoreDistanceM, toChartPoint } from './terrain';
+
+it.each(createSampleTrips(0))('keeps the trip $trip.id over 30 m offshore', ({ points }) => {
+  const offshoreDistancesM = points.map((point) => getOffshoreDistanceM(toChartPoint(point), 1));
+
+  expect(Math.min(...offshoreDistancesM)).toBeGreaterThan(30);
+});
