@@ -20,7 +20,7 @@ async function sendPressure(hPa: number) {
   await settlePromises();
 }
 
-async function stayLocked(durationMs: number) {
+async function lockPhoneFor(durationMs: number) {
   await app.lockPhone();
   await app.advanceTime(durationMs);
   await app.unlockPhone();
@@ -50,14 +50,14 @@ it('releases the sensor in the background', async () => {
 
 it('does not show an old reading as the current pressure', async () => {
   await sendPressure(1013);
-  await stayLocked(600_000);
+  await lockPhoneFor(600_000);
   expect(getCurrentPressureHPa(getBarometer())).toBeNull();
 });
 
 it('restores the last 24 hours at launch', async () => {
   for (const hPa of [1001, 1002, 1003]) {
     await sendPressure(hPa);
-    await stayLocked(DAY_MS / 2);
+    await lockPhoneFor(DAY_MS / 2);
   }
   await app.restartApp();
   expect(getBarometer().readings.map(({ value }) => value)).toEqual([1002, 1003]);
@@ -65,9 +65,9 @@ it('restores the last 24 hours at launch', async () => {
 
 it('keeps readings for 7 days', async () => {
   await sendPressure(1001);
-  await stayLocked(60_000);
+  await lockPhoneFor(60_000);
   await sendPressure(1002);
-  await stayLocked(7 * DAY_MS);
+  await lockPhoneFor(7 * DAY_MS);
   await sendPressure(1003);
   const rows = await queryRows(app, 'SELECT hpa FROM pressure_readings ORDER BY ts');
   expect(rows).toEqual([{ hpa: 1002 }, { hpa: 1003 }]);

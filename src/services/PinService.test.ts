@@ -26,7 +26,7 @@ it('edits a pin in place', async () => {
   expect(getPins(app)).toMatchObject([{ name: 'Fuel dock', icon: 'fuel' }]);
 });
 
-it('deletes a pin for good', async () => {
+it('keeps a pin deleted across a restart', async () => {
   app.services.pins.deletePin(savePin(app).id);
   await app.restartApp();
   expect(getPins(app)).toEqual([]);

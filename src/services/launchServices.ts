@@ -41,7 +41,7 @@ async function resumeMonitoring(
   services.anchor.resumeWatch();
   services.module.resumeMonitoring();
 
-  // These act on the restored state; started earlier, they would cancel a running watch's support.
+  // On the default state, these would stop an armed watch's location updates and notifications.
   startBackgroundLocation(context);
   startBackupNotifications(context);
   startAnchorNotifications(context);

@@ -14,12 +14,15 @@ describe('Bluetooth switched off during an alarm, with the phone locked', () => 
     await settlePromises();
   });
 
-  it('is Lost at once and keeps the alarm', () => {
+  it('is Lost at once', () => {
     expect(takeSnapshot(app)).toMatchObject({
       moduleConnectionState: 'lost',
       engineSample: { coolantC: null },
-      isAlarmSounding: true,
     });
+  });
+
+  it('keeps the alarm', () => {
+    expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
   });
 
   it('notifies the skipper', () => {

@@ -26,7 +26,7 @@ it('returns a busy app to a fresh install', async () => {
   await expectFreshInstall();
 });
 
-it('lets no pending write land', async () => {
+it('discards the pending writes', async () => {
   for (const name of ['Buoy', 'Wreck', 'Cove']) savePin(app, { name });
   app.services.recording.stopTrip();
   app.services.settings.changeSettings({ theme: 'light' });
@@ -34,7 +34,7 @@ it('lets no pending write land', async () => {
   await expectFreshInstall();
 });
 
-it('lets no failed write land when the disk recovers', async () => {
+it('retries no failed write when the disk recovers', async () => {
   app.adapters.sqlDatabase.writeError = new Error('disk I/O error');
   await sendFixesAt(app, 20, 5);
   await app.services.storage.deleteAllData();
@@ -64,7 +64,7 @@ it('cancels a running export and deletes its file', async () => {
   await expectFreshInstall();
 });
 
-it('lets no row reappear from a load that starts meanwhile', async () => {
+it('restores no row through a concurrent load', async () => {
   const { storage } = app.services;
   await Promise.all([storage.deleteAllData(), storage.loadStoredData()]);
   await expectFreshInstall();

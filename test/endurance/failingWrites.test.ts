@@ -39,7 +39,7 @@ describe('a disk that fills up during a recording', () => {
     expect(getStorage().isDatabaseWriteFailing).toBe(false);
   });
 
-  it('does not hold back an alarm', async () => {
+  it('does not delay an alarm', async () => {
     await app.sendDynamicFrame({ coolantC: 98 });
     expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
   });
@@ -81,7 +81,7 @@ describe('failing database writes', () => {
     expect(listFaultStates(app)).toEqual(['COOLANT-HIGH acknowledged']);
   });
 
-  it('do not bring back a trip that was deleted meanwhile', async () => {
+  it('do not restore a trip that was deleted meanwhile', async () => {
     app.services.recording.startTrip();
     await sendRouteFixes(app, 3);
     app.services.trips.deleteTrip((await stopTrip(app)).id);
@@ -101,7 +101,7 @@ describe('failing key-value writes', () => {
     expect(getStorage().isKeyValueWriteFailing).toBe(true);
   });
 
-  it('do not hold back the anchor alarm', () => {
+  it('do not delay the anchor alarm', () => {
     expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
   });
 

@@ -24,10 +24,15 @@ describe('a database that cannot be opened', () => {
     expect(getDatabaseStatus()).toBe('unreadable');
   });
 
-  it('does not stop live engine data or its alarm', async () => {
+  it('does not stop live engine data', async () => {
+    await app.connectModule();
+    await app.sendDynamicFrame({ coolantC: 80 });
+    expect(app.services.stores.engine.getState().sample.coolantC).toBe(80);
+  });
+
+  it('does not stop the engine alarm', async () => {
     await app.connectModule();
     await app.sendDynamicFrame({ coolantC: 98 });
-    expect(app.services.stores.engine.getState().sample.coolantC).toBe(98);
     expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
   });
 

@@ -66,11 +66,20 @@ describe('the stored data of release 1.0.0', () => {
     ]);
   });
 
-  it('keeps the finished trip and recovers the interrupted one', () => {
-    expect(getTrips(app)).toMatchObject([
-      { state: 'finished', pointCount: 2, hasInterruptionNotice: true },
-      { name: 'To Île du Levant', distanceM: expect.closeTo(22.24), maxSpeedMs: 3.5 },
-    ]);
+  it('keeps the finished trip', () => {
+    expect(getTrips(app)[1]).toMatchObject({
+      name: 'To Île du Levant',
+      distanceM: expect.closeTo(22.24),
+      maxSpeedMs: 3.5,
+    });
+  });
+
+  it('recovers the interrupted trip', () => {
+    expect(getTrips(app)[0]).toMatchObject({
+      state: 'finished',
+      pointCount: 2,
+      hasInterruptionNotice: true,
+    });
   });
 
   it('keeps the track points', async () => {

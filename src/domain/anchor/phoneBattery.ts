@@ -6,7 +6,7 @@ export interface BatteryStatus {
 const ARMING_WARNING_LEVEL_PCT = 30;
 const CRITICAL_LEVEL_PCT = 15;
 
-/** True if the battery may not last through a night's watch. */
+/** True if arming should warn that the charge may not last the night. */
 export function isBatteryLow(status: BatteryStatus | null): boolean {
   return status !== null && !status.isCharging && status.levelPct < ARMING_WARNING_LEVEL_PCT;
 }

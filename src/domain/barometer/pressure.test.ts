@@ -11,7 +11,7 @@ it.each([
   [1024.06, 'steady'],
   [1022.14, 'steady'],
   [1022.1, 'falling'],
-])('calls a change from 1023.1 to %d hPa %s', (latestHPa, expectedDirection) => {
+])('classifies a change from 1023.1 to %d hPa as %s', (latestHPa, expectedDirection) => {
   const trend = getPressureTrend([createReading(0, 1023.1), createReading(180, latestHPa)]);
   expect(trend?.direction).toBe(expectedDirection);
 });

@@ -71,14 +71,14 @@ function hasValidChecksum(sentence: string): boolean {
   return CHECKSUM_PATTERN.test(checksumText) && readRawInteger(checksumText, 0, 1) === checksum;
 }
 
-function isWithin(value: number | null, minimum: number, maximum: number): boolean {
+function isNullOrInRange(value: number | null, minimum: number, maximum: number): boolean {
   return value === null || (value >= minimum && value <= maximum);
 }
 
 function isFrameInRange(frame: ModuleFrame): boolean {
-  if (frame.type === 'rapid') return isWithin(frame.rpm, 0, 10_000);
-  const isCoolantInRange = frame.type === 'battery' || isWithin(frame.coolantC, -40, 150);
-  return isCoolantInRange && isWithin(frame.voltage, 0, 40);
+  if (frame.type === 'rapid') return isNullOrInRange(frame.rpm, 0, 10_000);
+  const isCoolantInRange = frame.type === 'battery' || isNullOrInRange(frame.coolantC, -40, 150);
+  return isCoolantInRange && isNullOrInRange(frame.voltage, 0, 40);
 }
 
 /** Decodes and validates one sentence from `SentenceAssembler`. Never throws. */

@@ -16,7 +16,7 @@ it('states the coolant peak in the chosen unit', () => {
   expect(headline).toBe('Engine overheating · 212 °F');
 });
 
-it('calls the peak of a low voltage the lowest', () => {
+it('labels the peak of a low voltage "Lowest"', () => {
   expect(formatFaultAdvice(createFault('VOLT-LOW', 11.2), 'C')).toMatch(/^Lowest 11\.2 V\. /);
 });
 

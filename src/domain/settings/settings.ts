@@ -56,7 +56,7 @@ export const SETTING_RANGES = {
   alarmVolume: { minimum: 0, maximum: 1 },
 } as const;
 
-function checkRange(field: keyof typeof SETTING_RANGES): z.core.$ZodCheck<number>[] {
+function createRangeChecks(field: keyof typeof SETTING_RANGES): z.core.$ZodCheck<number>[] {
   return [z.gte(SETTING_RANGES[field].minimum), z.lte(SETTING_RANGES[field].maximum)];
 }
 
@@ -68,13 +68,13 @@ const FIELD_SCHEMAS: FieldSchemas<Settings> = {
   theme: z.enum(['dark', 'light', 'system']),
   keepAwake: z.boolean(),
   rpmView: z.enum(['analog', 'digital']),
-  rpmMax: z.int().check(...checkRange('rpmMax')),
-  rpmRedline: z.int().check(...checkRange('rpmRedline')),
-  coolantWarnC: z.number().check(...checkRange('coolantWarnC')),
-  voltLow: z.number().check(...checkRange('voltLow')),
-  voltHigh: z.number().check(...checkRange('voltHigh')),
+  rpmMax: z.int().check(...createRangeChecks('rpmMax')),
+  rpmRedline: z.int().check(...createRangeChecks('rpmRedline')),
+  coolantWarnC: z.number().check(...createRangeChecks('coolantWarnC')),
+  voltLow: z.number().check(...createRangeChecks('voltLow')),
+  voltHigh: z.number().check(...createRangeChecks('voltHigh')),
   alarmSound: z.enum(ALARM_SOUNDS),
-  alarmVolume: z.number().check(...checkRange('alarmVolume')),
+  alarmVolume: z.number().check(...createRangeChecks('alarmVolume')),
   rememberedModuleId: z.nullable(z.string().check(z.minLength(1))),
   isExactAlarmOffered: z.boolean(),
 };

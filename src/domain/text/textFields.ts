@@ -8,7 +8,7 @@ export function countCharacters(text: string): number {
   return [...text.trim()].length;
 }
 
-function limitLength(maximumLength: number): z.core.$ZodCheck<string> {
+function createLengthCheck(maximumLength: number): z.core.$ZodCheck<string> {
   return z.refine<string>(
     (text) => countCharacters(text) <= maximumLength,
     `Use at most ${maximumLength} characters.`,
@@ -18,9 +18,9 @@ function limitLength(maximumLength: number): z.core.$ZodCheck<string> {
 /** The name of a pin or a trip. Parsing trims it. */
 export const nameSchema = z
   .string()
-  .check(z.trim(), z.minLength(1, 'Enter a name.'), limitLength(MAXIMUM_NAME_LENGTH));
+  .check(z.trim(), z.minLength(1, 'Enter a name.'), createLengthCheck(MAXIMUM_NAME_LENGTH));
 
-export const noteSchema = z.string().check(z.trim(), limitLength(MAXIMUM_NOTE_LENGTH));
+export const noteSchema = z.string().check(z.trim(), createLengthCheck(MAXIMUM_NOTE_LENGTH));
 
 /** The message to show beside the field, or null if `text` is valid. */
 export function getTextError(schema: z.ZodMiniType<string>, text: string): string | null {

@@ -64,8 +64,8 @@ export class AnchorService {
     const { stores, ticker } = this.context;
     ticker.runTick();
     const fix = getCurrentFix(stores.position.getState());
-    if (fix === null || getBackgroundLocationProblem(stores.permissions.getState()) !== null)
-      return;
+    const locationProblem = getBackgroundLocationProblem(stores.permissions.getState());
+    if (fix === null || locationProblem !== null) return;
     this.applyUserAction((watch, nowMs) => armWatch(watch, fix, nowMs));
   }
 

@@ -6,11 +6,8 @@ import {
 } from '../../domain/anchor/anchorWatch';
 import { isBatteryCritical } from '../../domain/anchor/phoneBattery';
 import type { AlarmSound } from '../../domain/alarm/sounds';
-import {
-  ManagedNotification,
-  needsAlarmNotification,
-  type NotificationRequest,
-} from '../alarm/ManagedNotification';
+import { ManagedNotification, type NotificationRequest } from '../alarm/ManagedNotification';
+import { needsAlarmNotification } from '../alarm/needsAlarmNotification';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 const LOW_BATTERY_REQUEST: NotificationRequest = {
@@ -36,7 +33,7 @@ function getAlarmRequest(watch: AnchorWatch, alarmSound: AlarmSound): Notificati
   return message && { ...message, kind: 'alarm', cause: sound, sound, hasSilenceAction: true };
 }
 
-/** Shows the live distance while armed, and notifies of alarms and a dying phone battery. */
+/** Shows the live distance while armed, and notifies of alarms and a critical battery level. */
 export function startAnchorNotifications(context: ServiceContext): void {
   const { stores, ticker } = context;
   const statusNotification = new ManagedNotification(context, 'anchor-status');

@@ -30,7 +30,7 @@ it('reschedules the series once in 5 s of fixes', async () => {
   expect(scheduleNotification).toHaveBeenCalledTimes(4 * 10);
 });
 
-it('catches up with the last fix when fixes stop', async () => {
+it('moves the series to the last fix when fixes stop', async () => {
   await sendFixesAt(app, 10, 3);
   await app.advanceTime(10_000);
   expect(listScheduledDelaysMs(app)).toEqual(createSeries(25_000));

@@ -12,10 +12,14 @@ beforeEach(async () => {
   app = await launchOverheatingApp();
 });
 
-it('restores an unacknowledged fault and sounds it', async () => {
+it('restores an open fault', async () => {
   const expectedFaults = getFaults(app);
   await app.restartApp();
   expect(getFaults(app)).toMatchObject(expectedFaults);
+});
+
+it('sounds a restored fault that was not acknowledged', async () => {
+  await app.restartApp();
   expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
 });
 

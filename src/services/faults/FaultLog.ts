@@ -14,7 +14,7 @@ import { excludeKnownIds } from '../storage/excludeKnownIds';
 /** How far the stored `lastSeenMs` and `peakValue` of an open fault may lag. */
 const PROGRESS_WRITE_INTERVAL_MS = 5000;
 
-/** Keeps the fault store and the faults table synchronized. The store, and so the alarm, comes first. */
+/** Synchronizes the fault store and the faults table. The store, and so the alarm, changes first. */
 export class FaultLog {
   private readonly lastWriteById = new Map<string, { fault: Fault; writtenAtMs: number }>();
 

@@ -24,7 +24,13 @@ it('is raised by the third consecutive range rejection', async () => {
 
 it.each([
   ['a valid frame', () => app.sendDynamicFrame({ coolantC: 80 })],
-  ['Forget', () => (app.services.module.forgetModule(), app.connectModule())],
+  [
+    'Forget',
+    () => {
+      app.services.module.forgetModule();
+      return app.connectModule();
+    },
+  ],
 ])('counts from zero after %s', async (_title, applyEvent) => {
   await applyEvent();
   await app.sendDynamicFrame({ coolantC: 200 });

@@ -5,11 +5,8 @@ import {
   formatFaultHeadline,
   MODULE_LOST_TEXT,
 } from '../../domain/faults/faultText';
-import {
-  ManagedNotification,
-  needsAlarmNotification,
-  type NotificationRequest,
-} from '../alarm/ManagedNotification';
+import { ManagedNotification, type NotificationRequest } from '../alarm/ManagedNotification';
+import { needsAlarmNotification } from '../alarm/needsAlarmNotification';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
 const MODULE_LOST_REQUEST: NotificationRequest = {

@@ -38,8 +38,9 @@ export class ModuleConnection {
     });
     stores.app.subscribe(({ isForeground }, previous) => {
       // The foreground uses timed attempts and the background a pending one.
-      if (isForeground !== previous.isForeground && this.link.status !== 'open')
+      if (isForeground !== previous.isForeground && this.link.status !== 'open') {
         this.startAttempt();
+      }
     });
   }
 

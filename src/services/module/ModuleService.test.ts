@@ -14,9 +14,13 @@ it('reconnects when iOS relaunches the app in the background', async () => {
   expect(app.adapters.moduleLink.isSubscribed).toBe(true);
 });
 
-it('opens no link and ends the location task in a background runtime on Android', async () => {
+it('opens no link in a background runtime on Android', async () => {
   const app = await relaunchByOs('android');
   expect(app.adapters.moduleLink.isSubscribed).toBe(false);
+});
+
+it('ends the location task in a background runtime on Android', async () => {
+  const app = await relaunchByOs('android');
   expect(app.adapters.locationSource.backgroundMode).toBeNull();
 });
 

@@ -66,7 +66,7 @@ it('does not run for a module on iOS', async () => {
   expect(await readMode()).toBeNull();
 });
 
-it('stops the updates of a trip that died with its process', async () => {
+it('stops the updates of a trip whose process was killed', async () => {
   app.services.recording.startTrip();
   await app.restartApp('os');
   expect(await readMode()).toBeNull();

@@ -48,7 +48,7 @@ describe('after a failed write', () => {
     await queue.waitUntilSettled();
   });
 
-  it('holds the later writes back', () => {
+  it('blocks the later writes', () => {
     expect({ writtenValues, isFailing }).toEqual({ writtenValues: [], isFailing: true });
   });
 

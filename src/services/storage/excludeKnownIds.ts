@@ -1,8 +1,8 @@
-/** An item that is already in memory is at least as new as its stored row, which is dropped. */
+/** The `items` whose id is not in `knownItems`, which holds the newer copy of each. */
 export function excludeKnownIds<Item extends { id: string }>(
-  storedItems: Item[],
+  items: Item[],
   knownItems: readonly { id: string }[],
 ): Item[] {
   const knownIds = new Set(knownItems.map(({ id }) => id));
-  return storedItems.filter(({ id }) => !knownIds.has(id));
+  return items.filter(({ id }) => !knownIds.has(id));
 }

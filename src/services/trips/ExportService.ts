@@ -7,7 +7,7 @@ import type { ServiceContext } from '../runtime/ServiceContext';
 
 interface ExportJob {
   trip: Trip;
-  isCanceled: boolean;
+  isCancelled: boolean;
 }
 
 /** Writes a trip as CSV, page by page, and hands the file to the share sheet. */
@@ -19,7 +19,7 @@ export class ExportService {
   /** Does nothing while another export runs. A failure is reported through the export store. */
   async exportTrip(trip: Trip): Promise<void> {
     if (this.activeJob !== null) return;
-    const job = { trip, isCanceled: false };
+    const job = { trip, isCancelled: false };
     this.activeJob = job;
     try {
       const file = await this.writeCsvFile(job);
@@ -27,7 +27,7 @@ export class ExportService {
       await file.openShareSheet();
       this.publishState(job, { status: 'idle' });
     } catch (error) {
-      if (job.isCanceled) return;
+      if (job.isCancelled) return;
       const cause = error instanceof Error ? error.message : String(error);
       this.publishState(job, { status: 'failed', cause });
     } finally {
@@ -37,13 +37,13 @@ export class ExportService {
 
   /** The running export writes nothing more. */
   cancelExport(): void {
-    if (this.activeJob !== null) this.activeJob.isCanceled = true;
+    if (this.activeJob !== null) this.activeJob.isCancelled = true;
     this.context.stores.export.setState({ status: 'idle' }, true);
   }
 
-  /** Throws if `job` was canceled, which ends the export. */
+  /** Throws if `job` was cancelled, which ends the export. */
   private publishState(job: ExportJob, state: ExportState): void {
-    if (job.isCanceled) throw new Error(`Export canceled: tripId=${job.trip.id}`);
+    if (job.isCancelled) throw new Error(`Export cancelled: tripId=${job.trip.id}`);
     this.context.stores.export.setState(state, true);
   }
 

@@ -25,12 +25,15 @@ describe('logging', () => {
     [1999, 4.9, 1],
     [2000, 0, 2],
     [500, 5.1, 2],
-  ])('after a fix %d ms and %d m later has %d points', async (delayMs, distanceM, expected) => {
-    await app.sendFix();
-    await app.advanceTime(delayMs);
-    await app.sendFix(getCoordinateNorthOfOrigin(distanceM));
-    expect(await stopAndReadPoints()).toHaveLength(expected);
-  });
+  ])(
+    'after a fix %d ms and %d m later has %d points',
+    async (delayMs, distanceM, expectedCount) => {
+      await app.sendFix();
+      await app.advanceTime(delayMs);
+      await app.sendFix(getCoordinateNorthOfOrigin(distanceM));
+      expect(await stopAndReadPoints()).toHaveLength(expectedCount);
+    },
+  );
 
   it('neither invents a point nor ends the trip in a GPS gap', async () => {
     await sendRouteFixes(app, 1);

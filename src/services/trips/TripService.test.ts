@@ -71,7 +71,7 @@ describe('an interrupted trip', () => {
     expect(getTrips(app)[0].hasInterruptionNotice).toBe(true);
   });
 
-  it('loses its notice for good when it is dismissed', async () => {
+  it('keeps its notice dismissed across a restart', async () => {
     app.services.trips.dismissInterruptionNotice(getTrips(app)[0].id);
     await app.restartApp();
     expect(getTrips(app)[0].hasInterruptionNotice).toBe(false);
