@@ -7,7 +7,7 @@ import { getBearingDeg, getLegLengthM } from './route';
 import type { Scenario } from './scenarios';
 import type { EngineValues } from './SimulatedEngine';
 import { SimulatedModule } from './SimulatedModule';
-import { toCoordinate } from './terrain';
+import { toCoordinate } from './chart';
 import { getPressureHPa } from './weather';
 
 const SENSOR_INTERVAL_MS = 1000;

@@ -1,6 +1,6 @@
 import { toRadians } from '../../src/domain/navigation/geodesy';
 import { createCircuit, getBearingDeg } from './route';
-import type { ChartPoint } from './terrain';
+import type { ChartPoint } from './chart';
 
 /** Where the boat is and where its bow points, `seconds` after the scenario's start. */
 export type Motion = (seconds: number) => { point: ChartPoint; bowHeadingDeg: number };

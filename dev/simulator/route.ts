@@ -2,7 +2,7 @@ import { interpolateBasis, interpolateBasisClosed } from 'd3-interpolate';
 import { scaleLinear } from 'd3-scale';
 
 import { normalizeHeading } from '../../src/domain/navigation/geodesy';
-import type { ChartPoint } from './terrain';
+import type { ChartPoint } from './chart';
 
 const SEGMENT_COUNT = 2000;
 

@@ -5,7 +5,7 @@ import { createTrip, finishTrip, type TrackPoint, type Trip } from '../../src/do
 import { CRUISE_SPEED_MS } from './motions';
 import { createPassage, getBearingDeg, type Route } from './route';
 import { CRUISE_RPM, estimateFuelLph } from './SimulatedEngine';
-import { type ChartPoint, toCoordinate } from './terrain';
+import { type ChartPoint, toCoordinate } from './chart';
 
 const POINT_INTERVAL_SECONDS = 5;
 const IDLE_SPEED_MS = 2;

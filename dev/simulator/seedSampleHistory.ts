@@ -11,7 +11,7 @@ import { MINUTE_MS } from '../../src/domain/time/elapsedTime';
 import type { SqlDatabase } from '../../src/platform/SqlDatabase';
 import { ANCHOR_POINT } from './motions';
 import { createSampleTrips } from './sampleTrips';
-import { toCoordinate } from './terrain';
+import { toCoordinate } from './chart';
 import { getPressureHPa } from './weather';
 
 const PRESSURE_INTERVAL_MINUTES = 5;

@@ -1,12 +1,7 @@
 import alea from 'alea';
 import { createNoise2D } from 'simplex-noise';
 
-import { type Coordinate, getOffsetM, offsetCoordinate } from '../../src/domain/navigation/geodesy';
-
-/** A position on the invented chart, in meters from `CHART_ORIGIN`. */
-export type ChartPoint = readonly [eastM: number, northM: number];
-
-const CHART_ORIGIN: Coordinate = { lat: -36.55, lon: 175.02 };
+import type { ChartPoint } from './chart';
 
 /** The land is the union of these discs, with noise added to its outline. */
 const LAND_DISCS = [
@@ -26,15 +21,6 @@ const COAST_WAVELENGTH_M = 1500;
 const COAST_AMPLITUDE_M = 210;
 
 const sampleNoise = createNoise2D(alea('telltale'));
-
-export function toCoordinate([eastM, northM]: ChartPoint): Coordinate {
-  return offsetCoordinate(CHART_ORIGIN, eastM, northM);
-}
-
-export function toChartPoint(coordinate: Coordinate): ChartPoint {
-  const { eastM, northM } = getOffsetM(CHART_ORIGIN, coordinate);
-  return [eastM, northM];
-}
 
 /**
  * Sums noise octaves from `maximumWavelengthM` down to `minimumWavelengthM`. The first has an

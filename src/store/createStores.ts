@@ -12,12 +12,8 @@ import { createPersistedStore, type PersistedStore } from './createPersistedStor
 import { type EngineDisplayState, INITIAL_ENGINE_DISPLAY_STATE } from './engineDisplayState';
 import { type ExportState, INITIAL_EXPORT_STATE } from './exportState';
 import { type FaultState, INITIAL_FAULT_STATE } from './faultState';
-import {
-  INITIAL_MODULE_STATE,
-  INITIAL_SCAN_STATE,
-  type ModuleState,
-  type ScanState,
-} from './moduleState';
+import { INITIAL_MODULE_STATE, type ModuleState } from './moduleState';
+import { INITIAL_SCAN_STATE, type ScanState } from './scanState';
 import { INITIAL_PERMISSION_STATE } from './permissionState';
 import { INITIAL_PIN_STATE, type PinState } from './pinState';
 import { INITIAL_POSITION_STATE, type PositionState } from './positionState';

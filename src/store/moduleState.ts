@@ -1,4 +1,4 @@
-import type { BluetoothState, DiscoveredModule } from '../platform/ModuleLink';
+import type { ScanState } from './scanState';
 
 export interface ModuleState {
   /** `connecting` is the first attempt; `lost` lasts through the retries. */
@@ -15,13 +15,6 @@ export interface ModuleState {
   rejectedFrameCount: number;
 }
 
-export interface ScanState {
-  bluetoothState: BluetoothState;
-  scanStatus: 'idle' | 'scanning' | 'finished' | 'failed';
-  /** In order of discovery, so that rows do not move under the user's finger. */
-  discoveredModules: DiscoveredModule[];
-}
-
 export type ModuleConnectionState = 'disconnected' | 'scanning' | 'connected' | 'lost';
 
 export const INITIAL_MODULE_STATE: ModuleState = {
@@ -33,12 +26,6 @@ export const INITIAL_MODULE_STATE: ModuleState = {
   hasLossNotice: false,
   frameCount: 0,
   rejectedFrameCount: 0,
-};
-
-export const INITIAL_SCAN_STATE: ScanState = {
-  bluetoothState: 'unknown',
-  scanStatus: 'idle',
-  discoveredModules: [],
 };
 
 /** `scanning` covers both a scan and the first connection attempt. */

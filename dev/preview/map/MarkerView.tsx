@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { MapMarker } from '../../../src/platform/MapView';
-import { toCoordinate } from '../../simulator/terrain';
+import { toCoordinate } from '../../simulator/chart';
 import { usePointerGesture } from './usePointerGesture';
 import { projectCoordinate, type ScreenPoint, unprojectPoint, type Viewport } from './viewport';
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapViewProps } from '../../../src/platform/MapView';
-import { toCoordinate } from '../../simulator/terrain';
+import { toCoordinate } from '../../simulator/chart';
 import { ImageryLayer } from './ImageryLayer';
 import { MarkerView } from './MarkerView';
 import { ShapeLayer } from './ShapeLayer';

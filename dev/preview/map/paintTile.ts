@@ -1,4 +1,5 @@
-import { type ChartPoint, getFractalNoise, getOffshoreDistanceM } from '../../simulator/terrain';
+import type { ChartPoint } from '../../simulator/chart';
+import { getFractalNoise, getOffshoreDistanceM } from '../../simulator/terrain';
 
 export const TILE_SIZE_PX = 256;
 

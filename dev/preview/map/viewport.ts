@@ -5,7 +5,7 @@ import {
 } from '../../../src/domain/navigation/geodesy';
 import type { MapCamera, MapViewProps } from '../../../src/platform/MapView';
 import { toRegion } from '../../../src/platform/native/map/mapGeometry';
-import { type ChartPoint, toChartPoint } from '../../simulator/terrain';
+import { type ChartPoint, toChartPoint } from '../../simulator/chart';
 
 export interface ScreenPoint {
   x: number;

@@ -1,3 +1,5 @@
+import './phone.css';
+
 import type { Services } from '../../../src/services/createServices';
 import { startApp } from '../../../src/shell/startApp';
 import { createStores } from '../../../src/store/createStores';
@@ -6,7 +8,7 @@ import { ANCHOR_POINT } from '../../simulator/motions';
 import { type Scenario, SCENARIOS } from '../../simulator/scenarios';
 import { seedSampleHistory } from '../../simulator/seedSampleHistory';
 import { Simulator } from '../../simulator/Simulator';
-import { toCoordinate } from '../../simulator/terrain';
+import { toCoordinate } from '../../simulator/chart';
 import type { LaunchOptions } from '../launchOptions';
 import { configureAdapters } from './configureAdapters';
 import { createPreviewAdapters, type PreviewAdapters } from './createPreviewAdapters';

@@ -13,7 +13,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { useServices } from '../../hooks/useServices';
 import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
 import type { DiscoveredModule } from '../../platform/ModuleLink';
-import type { ScanState } from '../../store/moduleState';
+import type { ScanState } from '../../store/scanState';
 import { ModuleRow } from './ModuleRow';
 
 const SEARCH_ADVICE = 'Switch the ignition on and move closer to the engine.';

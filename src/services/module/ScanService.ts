@@ -1,7 +1,7 @@
 import { getElapsedMs } from '../../domain/time/elapsedTime';
 import type { DiscoveredModule } from '../../platform/ModuleLink';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
-import type { ScanState } from '../../store/moduleState';
+import type { ScanState } from '../../store/scanState';
 import { setChangedState } from '../../store/setChangedState';
 import type { ServiceContext } from '../runtime/ServiceContext';
 
