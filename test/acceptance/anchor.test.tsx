@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { pressControl, renderApp, runInAct } from '../renderApp';
 import { sendFixesAt } from '../support/anchorActions';
 
-describe('10. Anchor drift', () => {
+describe('Anchor drift', () => {
   it('sounds and notifies with the distance, with the phone locked and no screen mounted', async () => {
     const { app } = await renderApp('/anchor', { deviceProfile: { hasExactAlarmSetting: false } });
     await runInAct(() => app.sendFix());

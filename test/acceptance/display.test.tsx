@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { PALETTES } from '../../src/theme/palettes';
 import { pressControl, renderApp, runInAct } from '../renderApp';
 
-describe('11. Theme', () => {
+describe('Theme', () => {
   it.each([
     ['/', 'Telltale'],
     ['/map', 'North up'],
@@ -26,7 +26,7 @@ describe('11. Theme', () => {
   });
 });
 
-describe('12. Keep awake', () => {
+describe('Keep awake', () => {
   it('holds the wake lock while the Dashboard is idle for 10 minutes', async () => {
     const { app } = await renderApp('/');
 

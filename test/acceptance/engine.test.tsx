@@ -9,7 +9,7 @@ import {
   runInAct,
 } from '../renderApp';
 
-describe('1. No module present', () => {
+describe('No module present', () => {
   it.each(['RPM', 'Coolant', 'Battery', 'Fuel rate', 'Trim', 'Engine hours'])(
     'shows "—" and "No module" on the %s tile',
     async (label) => {
@@ -36,7 +36,7 @@ describe('1. No module present', () => {
   });
 });
 
-describe('2. Live data', () => {
+describe('Live data', () => {
   it('shows Connected and 3200 rpm as soon as the module that the user picked sends it', async () => {
     const { app } = await renderApp('/');
     await pressControl('Module, Disconnected');
@@ -50,7 +50,7 @@ describe('2. Live data', () => {
   });
 });
 
-describe('3. Lost connection', () => {
+describe('Lost connection', () => {
   it('shows Lost and clears the engine tiles 6 s after the last frame', async () => {
     const app = await renderConnectedApp('/');
     await runInAct(() => app.sendRapidFrame({ rpm: 3200 }));
@@ -64,7 +64,7 @@ describe('3. Lost connection', () => {
   });
 });
 
-describe('4. Coolant alarm', () => {
+describe('Coolant alarm', () => {
   async function renderOverheatingDashboard() {
     const app = await renderConnectedApp('/');
     await runInAct(() => app.sendDynamicFrame({ coolantC: 98 }));
@@ -117,7 +117,7 @@ describe('4. Coolant alarm', () => {
   });
 });
 
-describe('5. Temperature units', () => {
+describe('Temperature units', () => {
   it('shows 80 °C as 176 °F after the unit is switched', async () => {
     const app = await renderConnectedApp('/');
     await runInAct(() => app.sendDynamicFrame({ coolantC: 80 }));

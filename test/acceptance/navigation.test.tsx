@@ -6,7 +6,7 @@ import { countRows } from '../support/storageActions';
 import { sendRouteFixes } from '../support/tripActions';
 import { ORIGIN } from '../TestApp';
 
-describe('6. Speed units', () => {
+describe('Speed units', () => {
   it('shows a fix of 5 m/s as 9.7 kn', async () => {
     const { app } = await renderApp('/');
 
@@ -16,7 +16,7 @@ describe('6. Speed units', () => {
   });
 });
 
-describe('7. Pin lifecycle', () => {
+describe('Pin lifecycle', () => {
   async function renderMapWithPin() {
     const { app, map } = await renderApp('/map');
     await runInAct(() => map.longPressMap(ORIGIN));
@@ -55,7 +55,7 @@ async function renderReplayOfTenPoints() {
   return { app, map };
 }
 
-describe('8. Trail round trip', () => {
+describe('Trail round trip', () => {
   it('draws the 10 recorded points in Replay', async () => {
     const { map } = await renderReplayOfTenPoints();
 
@@ -73,7 +73,7 @@ describe('8. Trail round trip', () => {
   });
 });
 
-describe('9. CSV export', () => {
+describe('CSV export', () => {
   it('hands the share sheet a file with the header and 10 data rows', async () => {
     const { app } = await renderReplayOfTenPoints();
 

@@ -3,26 +3,37 @@ import { pressButton } from './userActions';
 
 const chromium = setUpChromium();
 
-it('arms, sounds on drift, silences and disarms', async () => {
+async function openDriftingApp() {
+  const app = await chromium.openApp({ scenario: 'noModule', route: '/anchor' });
+  await pressButton(app.page, 'Set anchor here');
+  await pressButton(app.page, 'Increase radius');
+  await pressButton(app.page, 'Arm');
+  await app.page.getByText('Holding').waitFor();
   // The cruising boat leaves a 45 m circle within 10 s.
-  const { page, advanceTime, evaluate } = await chromium.openApp({
-    scenario: 'noModule',
-    route: '/anchor',
-  });
-  const isAlarmSounding = () => evaluate(({ adapters }) => adapters.alarmPlayer.isAlarmSounding);
-  await pressButton(page, 'Set anchor here');
-  await pressButton(page, 'Increase radius');
-  await pressButton(page, 'Arm');
-  await page.getByText('Holding').waitFor();
+  await app.advanceTime(10_000);
+  return app;
+}
 
-  await advanceTime(10_000);
+it('sounds when the boat leaves the circle', async () => {
+  const { isAlarmSounding } = await openDriftingApp();
+
   expect(await isAlarmSounding()).toBe(true);
+});
+
+it('stops the sound on Silence', async () => {
+  const { page, isAlarmSounding } = await openDriftingApp();
 
   await pressButton(page, 'Silence for 60 s');
+
   expect(await isAlarmSounding()).toBe(false);
+});
+
+it('stays silent after Disarm', async () => {
+  const { page, advanceTime, isAlarmSounding } = await openDriftingApp();
 
   await pressButton(page, 'Disarm');
   await pressButton(page, 'Disarm alarm');
   await advanceTime(61_000);
+
   expect(await isAlarmSounding()).toBe(false);
 });

@@ -23,16 +23,19 @@ export interface BrowserApp {
   /** Runs `callback` in the page, so it can use only its parameters. */
   evaluate<Result>(callback: (phone: SimulatedPhone) => Result | Promise<Result>): Promise<Result>;
   advanceTime(durationMs: number): Promise<void>;
+  isAlarmSounding(): Promise<boolean>;
   /** Reloads the page on the stored data, at the current simulated time. */
   restartApp(): Promise<void>;
   /** Rejects if the page threw, logged an error or requested another origin. */
   closeApp(): Promise<void>;
 }
 
+/** A long screen has an iPhone's notch and home indicator; a short one has Android's status bar. */
 function getSafeAreaInsets({ width, height }: ViewportSize): Record<string, number> {
-  if (width > height) return { top: 0, right: 47, bottom: 21, left: 47 };
-  const hasNotch = height >= 800;
-  return { top: hasNotch ? 47 : 24, right: 0, bottom: hasNotch ? 34 : 0, left: 0 };
+  if (Math.max(width, height) < 800) return { top: 24, right: 0, bottom: 0, left: 0 };
+  return width > height
+    ? { top: 0, right: 47, bottom: 21, left: 47 }
+    : { top: 47, right: 0, bottom: 34, left: 0 };
 }
 
 /** Returns a list that receives each error of `page`. Requests to other origins are blocked. */
@@ -115,6 +118,7 @@ export async function openApp(
     evaluate: (callback) => phone.evaluate(callback),
     advanceTime: (durationMs) =>
       phone.evaluate(({ adapters }, ms) => adapters.clock.advanceTime(ms), durationMs),
+    isAlarmSounding: () => phone.evaluate(({ adapters }) => adapters.alarmPlayer.isAlarmSounding),
     restartApp: async () => {
       // Simulated time outruns the database worker; a load resolves once its queue is empty.
       await phone.evaluate(({ services }) => services.storage.loadStoredData());

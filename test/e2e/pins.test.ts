@@ -17,6 +17,7 @@ it('keeps a pin across a restart, until it is deleted', async () => {
   await pin.click();
   await pressButton(page, 'Delete');
   await pressButton(page, 'Delete pin');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 
   expect(await pin.count()).toBe(0);
 });

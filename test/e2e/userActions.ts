@@ -20,7 +20,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 
 /** Presses left of the center, clear of the boat and the panels. */
 export async function longPressMap(page: Page): Promise<void> {
-  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
   await page.mouse.click(width * 0.42, height * 0.62, { delay: LONG_PRESS_DURATION_MS });
 }
 

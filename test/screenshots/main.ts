@@ -62,9 +62,13 @@ async function captureState(
   origin: string,
   { name, prepare, ...stateOptions }: ScreenState,
   viewport: ViewportSize,
-  { themes, textScales }: Arguments,
+  { themes, textScales, pixelRatio }: Arguments,
 ): Promise<void> {
-  const app = await openApp(browser, origin, { ...stateOptions, viewport, deviceScaleFactor: 2 });
+  const app = await openApp(browser, origin, {
+    ...stateOptions,
+    viewport,
+    deviceScaleFactor: pixelRatio,
+  });
   try {
     await prepare?.(app);
     await waitUntilStill(app.page);

@@ -10,6 +10,7 @@ export interface Arguments {
   viewports: ViewportSize[];
   themes: Theme[];
   textScales: number[];
+  pixelRatio: number;
 }
 
 function parseViewport(size: string): ViewportSize {
@@ -18,10 +19,10 @@ function parseViewport(size: string): ViewportSize {
   return { width: Number(match[1]), height: Number(match[2]) };
 }
 
-function parseTextScale(text: string): number {
-  const textScale = Number(text);
-  if (!(textScale > 0)) throw new Error(`Expected a positive --text-scale: textScale=${text}`);
-  return textScale;
+function parseScale(optionName: string, text: string): number {
+  const scale = Number(text);
+  if (!(scale > 0)) throw new Error(`Expected a positive --${optionName}: value=${text}`);
+  return scale;
 }
 
 export function parseArguments(): Arguments {
@@ -30,6 +31,7 @@ export function parseArguments(): Arguments {
     options: {
       size: { type: 'string', multiple: true, default: ['390x844'] },
       'text-scale': { type: 'string', multiple: true, default: ['1'] },
+      'pixel-ratio': { type: 'string', default: '2' },
       theme: { type: 'string' },
     },
   });
@@ -39,6 +41,7 @@ export function parseArguments(): Arguments {
     nameFilters: positionals,
     viewports: values.size.map(parseViewport),
     themes,
-    textScales: values['text-scale'].map(parseTextScale),
+    textScales: values['text-scale'].map((text) => parseScale('text-scale', text)),
+    pixelRatio: parseScale('pixel-ratio', values['pixel-ratio']),
   };
 }
