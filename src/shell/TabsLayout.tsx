@@ -16,12 +16,17 @@ export function TabsLayout(): ReactElement {
     if (hasDatabaseFailed) router.navigate('/saved-data');
   }, [hasDatabaseFailed]);
 
-  // The tab bar already covers the safe area on its own edge.
-  const screenInsets = { ...insets, [isLandscape ? 'left' : 'bottom']: 0 };
+  // The tab bar already covers the safe area on its own edge. In landscape, Android's status bar
+  // would span the rail, the imagery and a panel, so all screens start under it.
+  const screenInsets = isLandscape ? { ...insets, left: 0, top: 0 } : { ...insets, bottom: 0 };
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isLandscape ? 'left' : 'bottom' }}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isLandscape ? 'left' : 'bottom',
+        sceneStyle: isLandscape && { paddingTop: insets.top },
+      }}
       screenLayout={({ children }) => (
         <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       )}
