@@ -28,7 +28,9 @@ export function Notice({
     <Panel style={styles.notice}>
       <IconBadge icon={icon} tone={tone} size={40} />
       <View style={styles.text}>
-        <AppText variant="heading">{keepUnitsOnLine(title)}</AppText>
+        <AppText variant="heading" style={onDismiss && styles.titleBesideDismiss}>
+          {keepUnitsOnLine(title)}
+        </AppText>
         <AppText tone="secondary">{keepUnitsOnLine(body)}</AppText>
         {action && <TextButton {...action} style={styles.action} />}
       </View>
@@ -48,7 +50,8 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
-  dismiss: { alignSelf: 'flex-start', margin: -SPACING.md },
+  dismiss: { position: 'absolute', top: 0, right: 0 },
+  titleBesideDismiss: { marginRight: SPACING.xl },
   text: { flex: 1, gap: 2 },
   // The touch target's spare height overlaps the card's padding.
   action: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md + 2 },

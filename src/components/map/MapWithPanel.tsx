@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 import type { MapViewProps } from '../../platform/MapView';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -25,6 +26,9 @@ export function MapWithPanel({
   const { borderColor, panelColor } = usePalette();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const [scrollSize, handleScrollLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > Math.ceil(scrollSize.height);
   const padding = isLandscape
     ? { top: 0, right: RADIUS.sheet, bottom: insets.bottom, left: insets.left }
     : { top: 0, right: 0, bottom: RADIUS.sheet, left: 0 };
@@ -36,13 +40,25 @@ export function MapWithPanel({
       <View
         style={[
           isLandscape ? [styles.sidePanel, sidePanelStyle] : styles.bottomPanel,
-          { backgroundColor: panelColor, borderColor, paddingBottom: insets.bottom },
+          {
+            backgroundColor: panelColor,
+            borderColor,
+            paddingBottom: Math.max(insets.bottom, SPACING.lg),
+          },
         ]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          onLayout={handleScrollLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <View style={[styles.footer, { borderColor: isOverflowing ? borderColor : panelColor }]}>
+          {footer}
+        </View>
       </View>
     </View>
   );
@@ -64,6 +80,11 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.sheet,
     borderLeftWidth: 1,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });

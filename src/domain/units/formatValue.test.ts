@@ -9,7 +9,7 @@ import {
   TEMPERATURE_UNITS,
   VOLTAGE_UNIT,
 } from './displayUnits';
-import { formatValue, formatValueWithUnit } from './formatValue';
+import { formatValue, formatValueWithUnit, keepUnitsOnLine } from './formatValue';
 
 it.each([
   [80, '176 °F', TEMPERATURE_UNITS.F],
@@ -39,4 +39,8 @@ it('shows a dash for a missing value', () => {
 
 it('shows no minus sign on a value that rounds to zero', () => {
   expect(formatValue(-0.3, TEMPERATURE_UNITS.C)).toBe('0');
+});
+
+it.each(['m', '°C', '%'])('joins a number to the unit %s with a no-break space', (symbol) => {
+  expect(keepUnitsOnLine(`At 22 ${symbol}`)).toBe(`At 22\u00A0${symbol}`);
 });

@@ -21,5 +21,5 @@ export function formatValueWithUnit(baseValue: number, unit: DisplayUnit): strin
 
 /** Replaces the space between a number and its unit with a no-break space. */
 export function keepUnitsOnLine(text: string): string {
-  return text.replace(/(\d) (?=[°A-Za-z])/g, '$1\u00A0');
+  return text.replace(/(\d) (?=[°%A-Za-z])/g, '$1\u00A0');
 }

@@ -44,7 +44,7 @@ export function AnchorReadout(): ReactElement {
     if (armed !== null) return `Armed at ${formatClockTime(armed.armedAtMs)}`;
     return anchor === null
       ? 'Mark where the anchor went down, and Telltale wakes you if the boat drifts.'
-      : 'Hold the anchor, then drag it';
+      : 'Hold the marker to move it';
   });
 
   return (
@@ -57,7 +57,9 @@ export function AnchorReadout(): ReactElement {
           </AppText>
         </View>
         <AppText tone="secondary">{detailText}</AppText>
-        <AppText tone="secondary">{gpsText}</AppText>
+        <AppText tone="secondary" style={status === 'notSet' && styles.gpsUnderSentence}>
+          {gpsText}
+        </AppText>
       </View>
       {status !== 'notSet' && (
         <View
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   title: { flexShrink: 1 },
+  gpsUnderSentence: { marginTop: SPACING.xs },
   distance: { alignItems: 'flex-end' },
 });
