@@ -32,6 +32,13 @@ export function Screen({
   const { screenColor } = usePalette();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const heading = (
+    <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      {title}
+    </AppText>
+  );
+  // The rail already names a tab, so there the banner can take the title's width.
+  const isTitleReplaceable = isLandscape && !hasBackButton;
   return (
     <View style={[styles.screen, { backgroundColor: screenColor, paddingTop: insets.top }]}>
       <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
@@ -45,10 +52,13 @@ export function Screen({
               onPress={navigateBack}
             />
           )}
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
-          {isLandscape && <ActiveAlertBanner style={styles.bannerInHeader} />}
+          {!isTitleReplaceable && heading}
+          {isLandscape && (
+            <ActiveAlertBanner
+              fallback={isTitleReplaceable && heading}
+              style={[styles.bannerInHeader, hasBackButton && styles.bannerBesideTitle]}
+            />
+          )}
           <View style={styles.actions}>{headerActions}</View>
         </View>
         {!isLandscape && <ActiveAlertBanner style={styles.bannerUnderHeader} />}
@@ -73,9 +83,10 @@ const styles = StyleSheet.create({
   bannerInHeader: {
     flex: 1,
     minWidth: '45%',
-    marginLeft: SPACING.lg,
+    marginLeft: -SPACING.xs,
     marginRight: SPACING.xs,
     marginVertical: SPACING.xs,
   },
+  bannerBesideTitle: { marginLeft: SPACING.lg },
   bannerUnderHeader: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
 });

@@ -46,7 +46,10 @@ export function ValueText({
       <AppText
         allowFontScaling={false}
         tone={isMissing ? 'secondary' : tone}
-        style={[getValueStyle(fontSize), isMissing && styles.missingValue]}
+        style={[
+          getValueStyle(fontSize),
+          isMissing && [styles.missingValue, { fontSize: unitFontSize * 1.4 }],
+        ]}
       >
         {valueText}
       </AppText>

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { keepUnitsOnLine } from '../../domain/units/formatValue';
@@ -87,8 +87,13 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
   );
 }
 
-/** The most urgent alert; renders nothing without one. */
-export function ActiveAlertBanner({ style }: Pick<AlertBannerProps, 'style'>): ReactElement | null {
+interface ActiveAlertBannerProps extends Pick<AlertBannerProps, 'style'> {
+  /** Rendered while there is no alert. */
+  fallback?: ReactNode;
+}
+
+/** The most urgent alert. */
+export function ActiveAlertBanner({ style, fallback }: ActiveAlertBannerProps): ReactNode {
   const { alert, otherCount } = useActiveAlert();
   // The key makes each alert a control of its own, so a double tap cannot acknowledge the next one.
   return alert ? (
@@ -98,7 +103,9 @@ export function ActiveAlertBanner({ style }: Pick<AlertBannerProps, 'style'>): R
       otherCount={otherCount}
       style={style}
     />
-  ) : null;
+  ) : (
+    fallback
+  );
 }
 
 const styles = StyleSheet.create({

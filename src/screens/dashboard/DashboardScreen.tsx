@@ -14,16 +14,37 @@ import { PressureTile } from './PressureTile';
 import { RpmTile } from './RpmTile';
 import { SpeedTile } from './SpeedTile';
 
+/** The coolant tile above three rows of two. */
+function TileGrid(): ReactElement {
+  const rowStyle = [styles.row, useIsLandscape() && styles.grow];
+  return (
+    <>
+      <CoolantTile />
+      <View style={rowStyle}>
+        <SpeedTile />
+        <BatteryTile />
+      </View>
+      <View style={rowStyle}>
+        <FuelRateTile />
+        <TrimTile />
+      </View>
+      <View style={rowStyle}>
+        <EngineHoursTile />
+        <PressureTile />
+      </View>
+    </>
+  );
+}
+
 /** Subscribes to no engine value itself: each tile selects its own text. */
 export function DashboardScreen(): ReactElement {
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
-  const padding = {
+  const sidePadding = {
     paddingLeft: insets.left + SPACING.md,
     paddingRight: insets.right + SPACING.md,
-    paddingBottom: Math.max(insets.bottom, SPACING.md),
   };
-  const rowStyle = [styles.row, isLandscape && styles.grow];
+  const columnStyle = [styles.column, { paddingBottom: Math.max(insets.bottom, SPACING.md) }];
   return (
     <Screen
       title="Telltale"
@@ -34,37 +55,37 @@ export function DashboardScreen(): ReactElement {
         </>
       }
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.grow, isLandscape ? styles.row : styles.column, padding]}
-      >
-        <View style={[styles.column, isLandscape ? styles.half : styles.grow]}>
+      {isLandscape ? (
+        // Only the tiles scroll, so the dial stays whole under a tall banner.
+        <View style={[styles.landscape, sidePadding]}>
+          <View style={[columnStyle, styles.dialColumn]}>
+            <EngineSelector />
+            <RpmTile />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.tileColumn}
+            contentContainerStyle={columnStyle}
+          >
+            <TileGrid />
+          </ScrollView>
+        </View>
+      ) : (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[columnStyle, sidePadding]}>
           <EngineSelector />
           <RpmTile />
-        </View>
-        <View style={[styles.column, isLandscape && styles.half]}>
-          <CoolantTile />
-          <View style={rowStyle}>
-            <SpeedTile />
-            <BatteryTile />
-          </View>
-          <View style={rowStyle}>
-            <FuelRateTile />
-            <TrimTile />
-          </View>
-          <View style={rowStyle}>
-            <EngineHoursTile />
-            <PressureTile />
-          </View>
-        </View>
-      </ScrollView>
+          <TileGrid />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm },
+  column: { flexGrow: 1, gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
   grow: { flexGrow: 1 },
-  half: { flex: 1 },
+  landscape: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  dialColumn: { flexGrow: 4, flexBasis: 0 },
+  tileColumn: { flexGrow: 5, flexBasis: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeReading } from '../../components/Statistic';
 import { RPM_UNIT } from '../../domain/units/displayUnits';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
@@ -12,9 +13,9 @@ import { TachometerDial } from './tachometer/TachometerDial';
 import { TileFrame } from './TileFrame';
 import { useEngineReading } from './useEngineReading';
 
-/** A tall screen shrinks the dial to avoid scrolling; a short one scrolls in any case. */
+/** The dial shrinks to avoid scrolling, except on a short portrait screen, which scrolls in any case. */
+const MINIMUM_HEIGHT = { fitted: 120, scrolled: 184 };
 const TALL_SCREEN_HEIGHT = 800;
-const MINIMUM_HEIGHT = { tallScreen: 120, shortScreen: 184 };
 
 export function RpmTile(): ReactElement {
   const { settings } = useServices();
@@ -22,8 +23,9 @@ export function RpmTile(): ReactElement {
   const rpmRedline = useSetting('rpmRedline');
   const { valueText, caption } = useEngineReading('rpm', RPM_UNIT);
   const isOverRedline = useStoreValue('engine', ({ sample }) => (sample.rpm ?? 0) >= rpmRedline);
-  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
-  const minHeight = MINIMUM_HEIGHT[isTallScreen ? 'tallScreen' : 'shortScreen'];
+  const isShortScreen = useWindowDimensions().height < TALL_SCREEN_HEIGHT;
+  const isLandscape = useIsLandscape();
+  const minHeight = MINIMUM_HEIGHT[isShortScreen && !isLandscape ? 'scrolled' : 'fitted'];
   const [size, handleLayout] = useLayoutSize({ width: minHeight, height: minHeight });
   const redlineNote = isOverRedline ? 'Redline' : undefined;
   const Tachometer = isAnalog ? TachometerDial : DigitalTachometer;

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { usePanelStyle } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
+import { keepUnitsOnLine } from '../../domain/units/formatValue';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
@@ -41,7 +42,7 @@ const TileHeader = memo(function TileHeader({
       </AppText>
       {note !== undefined && (
         <AppText variant="caption" tone={tone} style={styles.note}>
-          {note}
+          {keepUnitsOnLine(note)}
         </AppText>
       )}
     </View>
