@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,10 +17,11 @@ export function StateMessage({
   action,
   children,
 }: PropsWithChildren<Message>): ReactElement {
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size={72} />
-      <View style={styles.text}>
+    <View style={[styles.container, isLandscape && styles.compactContainer]}>
+      <IconBadge icon={icon} tone={tone} size={isLandscape ? 48 : 72} />
+      <View style={[styles.text, isLandscape && styles.wideText]}>
         <AppText role="heading" variant="title" style={styles.centered}>
           {title}
         </AppText>
@@ -44,6 +46,8 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { gap: SPACING.sm, maxWidth: 340 },
+  compactContainer: { gap: SPACING.md, paddingVertical: 0 },
+  wideText: { maxWidth: 520 },
   centered: { textAlign: 'center' },
   actions: { gap: SPACING.sm, width: '100%', maxWidth: 280 },
 });

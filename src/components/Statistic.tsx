@@ -28,12 +28,14 @@ interface StatisticProps {
 
 /** A labelled number; several share a row equally. */
 export function Statistic({ label, valueText, unit }: StatisticProps): ReactElement {
+  // Seven digits, such as a day's frame count, still fit a third of a 360-point screen.
+  const fontSize = Math.min(24, 150 / valueText.length);
   return (
     <View accessible aria-label={describeReading(label, valueText, unit)} style={styles.column}>
       <AppText variant="label" tone="secondary" numberOfLines={1}>
         {label}
       </AppText>
-      <ValueText valueText={valueText} unitSymbol={unit?.symbol} fontSize={24} />
+      <ValueText valueText={valueText} unitSymbol={unit?.symbol} fontSize={fontSize} />
     </View>
   );
 }

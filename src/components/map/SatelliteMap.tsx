@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.lg,
   },
-  noImageryText: { maxWidth: 280, textAlign: 'center' },
+  noImageryText: { maxWidth: 460, textAlign: 'center' },
 });

@@ -33,7 +33,7 @@ it('shows the 3-hour trend', async () => {
 
   await recordThreeHourChange(app, 1015, 1013.2);
 
-  expect(screen.getByLabelText(/Falling, −1\.8 in 3 h$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Falling, −1\.8 over 3 h$/)).toBeOnTheScreen();
 });
 
 it('shows the high and the low in the chosen unit', async () => {

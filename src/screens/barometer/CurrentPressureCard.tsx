@@ -20,7 +20,7 @@ export function CurrentPressureCard(): ReactElement {
   const trend = useStoreFields('barometer', ({ readings }) => getPressureTrend(readings));
   const appearance = trend && TREND_APPEARANCE[trend.direction];
   const changeText = trend
-    ? `${trend.changeHPa > 0 ? '+' : ''}${formatValue(trend.changeHPa, unit)} in 3 h`
+    ? `${trend.changeHPa > 0 ? '+' : ''}${formatValue(trend.changeHPa, unit)} over 3 h`
     : 'Not enough data yet';
   const trendText = appearance ? `${appearance.label}, ${changeText}` : changeText;
 

@@ -12,10 +12,11 @@ import {
 } from '../../domain/barometer/pressure';
 import { formatClockTime } from '../../domain/time/formatTime';
 import { type DisplayUnit, toDisplayValue } from '../../domain/units/displayUnits';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 
-const HEIGHT = 220;
+const HEIGHT = { portrait: 220, landscape: 150 };
 const MARGIN = { top: 8, right: 4, bottom: 26, left: 42 };
 const TICK_COUNT = 4;
 const LABEL_WIDTH = 40;
@@ -51,7 +52,8 @@ export function PressureChart({
 }: PressureChartProps): ReactElement {
   const { accentColor, borderColor } = usePalette();
   const [{ width }, handleLayout] = useLayoutSize();
-  const baselineY = HEIGHT - MARGIN.bottom;
+  const height = useIsLandscape() ? HEIGHT.landscape : HEIGHT.portrait;
+  const baselineY = height - MARGIN.bottom;
   const rightX = width - MARGIN.right;
   const endMs = readings.at(-1)?.timestampMs ?? 0;
   const getX = scaleTime([endMs - PRESSURE_CHART_DURATION_MS, endMs], [MARGIN.left, rightX]);
@@ -65,7 +67,7 @@ export function PressureChart({
 
   return (
     <View accessible role="img" aria-label="Chart of the last 24 hours" onLayout={handleLayout}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={height}>
         {valueTicks.map((tick) => (
           <Line
             key={tick}

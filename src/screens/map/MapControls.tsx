@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  topPanels: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  // On the smallest screens the notice is cut, and the bottom row stays in reach.
+  topPanels: { flexShrink: 1, overflow: 'hidden', gap: SPACING.sm, pointerEvents: 'box-none' },
   noticeInRow: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -105,7 +105,7 @@ describe('recording', () => {
 
     await runInAct(() => sendRouteFixes(app, 61));
 
-    expect(screen.getByText('0:01:00 · 0.3 NM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recording, 0:01:00, 0.3 NM')).toBeOnTheScreen();
   });
 
   it('draws the trail', async () => {

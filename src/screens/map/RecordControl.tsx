@@ -10,7 +10,7 @@ import { formatDuration } from '../../domain/time/formatTime';
 import type { Recording } from '../../domain/trips/recording';
 import type { Trip } from '../../domain/trips/trip';
 import { DISTANCE_UNITS } from '../../domain/units/displayUnits';
-import { formatValueWithUnit, keepUnitsOnLine } from '../../domain/units/formatValue';
+import { formatValueWithUnit } from '../../domain/units/formatValue';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
@@ -22,19 +22,27 @@ function RecordingProgress({ recording }: { recording: Recording }): ReactElemen
   const { trip, clockOffsetMs } = recording;
   const unit = DISTANCE_UNITS[useSetting('speedUnit')];
   const elapsedMs = useCurrentTime(SECOND_MS) + clockOffsetMs - trip.startedAtMs;
-  const progressText =
+  const progressTexts =
     trip.pointCount === 0
-      ? 'Waiting for GPS'
-      : `${formatDuration(elapsedMs)} · ${formatValueWithUnit(trip.distanceM, unit)}`;
+      ? ['Waiting for GPS']
+      : [formatDuration(elapsedMs), formatValueWithUnit(trip.distanceM, unit)];
   return (
-    <AppText
-      variant="figure"
-      aria-label={`Recording, ${progressText}`}
-      numberOfLines={2}
+    <View
+      accessible
+      aria-label={['Recording', ...progressTexts].join(', ')}
       style={styles.progress}
     >
-      {keepUnitsOnLine(progressText)}
-    </AppText>
+      {progressTexts.map((text, index) => (
+        <AppText
+          key={index}
+          variant="figure"
+          tone={index === 0 ? 'primary' : 'secondary'}
+          style={styles.progressText}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
@@ -94,7 +102,9 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.lg + SPACING.xs,
   },
-  progress: { flex: 1 },
+  progress: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // Two lines fit the pill at the largest text size.
+  progressText: { flexShrink: 1, lineHeight: 19 },
   stopTarget: { minHeight: TOUCH_TARGET.underWay - 2, padding: SPACING.xs + 1 },
   stopButton: {
     flexGrow: 1,

@@ -13,7 +13,7 @@ import { RADIUS } from '../../theme/metrics';
 
 const START_DOT_SIZE = 14;
 /** With the map's own margin, keeps the boat's label on screen at the track's edges. */
-const LABEL_MARGIN = 44;
+const LABEL_MARGIN = { top: 32, side: 44 };
 
 function createStartMarker(coordinate: Coordinate): MapMarker {
   return {
@@ -63,8 +63,9 @@ export function ReplayMap({ track, frame, markerText, padding }: ReplayMapProps)
       camera={{ mode: 'fit', bounds: track.bounds }}
       padding={{
         ...padding,
-        left: padding.left + LABEL_MARGIN,
-        right: padding.right + LABEL_MARGIN,
+        top: padding.top + LABEL_MARGIN.top,
+        left: padding.left + LABEL_MARGIN.side,
+        right: padding.right + LABEL_MARGIN.side,
       }}
       markers={[
         createStartMarker(track.points[0]),

@@ -1,5 +1,5 @@
 import { pressButton } from '../../e2e/userActions';
-import { setEngineValues } from '../preparation';
+import { scrollToText, setEngineValues } from '../preparation';
 import type { ScreenState } from '../ScreenState';
 
 const WIDEST_VALUES = {
@@ -10,6 +10,17 @@ const WIDEST_VALUES = {
   fuelLph: 388.8,
   trimPct: 100,
 };
+
+const WIDEST_OPTIONS = {
+  scenario: 'sampleHistory',
+  settings: {
+    tempUnit: 'F',
+    speedUnit: 'kmh',
+    fuelUnit: 'gph',
+    pressureUnit: 'inHg',
+    rpmMax: 10_000,
+  },
+} as const;
 
 export default [
   { name: 'dashboard-cruise', scenario: 'sampleHistory' },
@@ -50,14 +61,15 @@ export default [
   },
   {
     name: 'dashboard-widest',
-    scenario: 'sampleHistory',
-    settings: {
-      tempUnit: 'F',
-      speedUnit: 'kmh',
-      fuelUnit: 'gph',
-      pressureUnit: 'inHg',
-      rpmMax: 10_000,
-    },
+    ...WIDEST_OPTIONS,
     prepare: (app) => setEngineValues(app, WIDEST_VALUES),
+  },
+  {
+    name: 'dashboard-widest-scrolled',
+    ...WIDEST_OPTIONS,
+    prepare: async (app) => {
+      await setEngineValues(app, WIDEST_VALUES);
+      await scrollToText(app, 'Pressure');
+    },
   },
 ] satisfies ScreenState[];

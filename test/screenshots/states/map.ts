@@ -47,6 +47,9 @@ export default [
         ({ simulator }) =>
           Object.assign(simulator, { hasGpsSignal: false, hasCompass: false }) && null,
       );
+      await app.evaluate(({ services }) =>
+        services.stores.position.setState({ compassHeadingDeg: null }),
+      );
       await pressButton(app.page, 'North up');
       await recordForSeconds(app, 12);
     },

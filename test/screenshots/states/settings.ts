@@ -7,6 +7,19 @@ const route = '/settings';
 export default [
   { name: 'settings-units', route, scenario: 'noModule' },
   {
+    name: 'settings-limits',
+    route,
+    scenario: 'noModule',
+    settings: { tempUnit: 'F', voltLow: 23.6, voltHigh: 30, rpmMax: 10_000 },
+    prepare: (app) => scrollToText(app, 'Engine limits'),
+  },
+  {
+    name: 'settings-display',
+    route,
+    scenario: 'noModule',
+    prepare: (app) => scrollToText(app, 'Display'),
+  },
+  {
     name: 'settings-alarm',
     route,
     scenario: 'noModule',
