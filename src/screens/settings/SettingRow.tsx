@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET.minimum + 2 * SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, paddingVertical: SPACING.xs },
 });
