@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { PixelRatio, View } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, PixelRatio, View } from 'react-native';
 
 import {
   mockReactNativeMaps,
@@ -216,6 +216,20 @@ describe('markers', () => {
     const [rotatedView] = screen.getByLabelText('Boat').props.children.props.style.slice(-1);
     return rotatedView.transform;
   }
+
+  describeOnPlatform('android', () => {
+    it.each([
+      [true, 'Boat'],
+      [false, undefined],
+    ])('with TalkBack enabled=%s, has the title %s', async (isEnabled, expectedTitle) => {
+      jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isEnabled);
+
+      renderReadyMap({ markers: [BOAT] });
+      await act(async () => undefined);
+
+      expect(screen.getByTestId('marker').props.title).toBe(expectedTitle);
+    });
+  });
 
   it('reports the end of a drag', () => {
     const onDragEnd = jest.fn();

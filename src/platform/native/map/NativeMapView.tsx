@@ -5,6 +5,7 @@ import ReactNativeMapView from 'react-native-maps';
 import type { MapViewProps } from '../../MapView';
 import { toCoordinate } from './mapGeometry';
 import { renderMapFeatures } from './renderMapFeatures';
+import { useIsTalkBackEnabled } from './useIsTalkBackEnabled';
 import { getMapHeadingDeg, useMapCamera } from './useMapCamera';
 
 export function NativeMapView(props: MapViewProps): ReactElement {
@@ -21,6 +22,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const viewportKey = hasViewport ? JSON.stringify([size, padding]) : null;
   const initialCamera = useMapCamera(mapRef, camera, viewportKey);
   const mapHeadingDeg = getMapHeadingDeg(camera);
+  const isTalkBackEnabled = useIsTalkBackEnabled();
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -47,7 +49,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinate(nativeEvent.coordinate))}
         onPanDrag={() => onPan?.()}
       >
-        {renderMapFeatures(props, mapHeadingDeg)}
+        {renderMapFeatures(props, mapHeadingDeg, isTalkBackEnabled)}
       </ReactNativeMapView>
       {/* The library's own loading view is always white on iOS, and never ends offline on Android. */}
       {!isMapReady && (

@@ -10,6 +10,7 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 interface NativeMarkerProps {
   marker: MapMarker;
   mapHeadingDeg: number;
+  isTalkBackEnabled: boolean;
   zIndex: number;
 }
 
@@ -20,6 +21,7 @@ interface NativeMarkerProps {
 export const NativeMarker = memo(function NativeMarker({
   marker,
   mapHeadingDeg,
+  isTalkBackEnabled,
   zIndex,
 }: NativeMarkerProps): ReactElement {
   const { contentKey, width, height, headingDeg, onPress, onDragEnd } = marker;
@@ -41,6 +43,8 @@ export const NativeMarker = memo(function NativeMarker({
       flat={headingDeg !== undefined}
       rotation={headingDeg ?? 0}
       zIndex={zIndex}
+      // TalkBack reads only the title, which a tap would otherwise show in a bubble.
+      title={isTalkBackEnabled ? marker.accessibilityLabel : undefined}
       tracksViewChanges={false}
       draggable={onDragEnd !== undefined}
       onPress={() => onPress?.()}

@@ -81,6 +81,7 @@ function extendHash(hash: number, text: string): number {
 export function renderMapFeatures(
   { markers, circles, polylines }: Pick<MapViewProps, 'markers' | 'circles' | 'polylines'>,
   mapHeadingDeg: number,
+  isTalkBackEnabled: boolean,
 ): ReactElement[] {
   const features: MapFeature[] = [
     ...markers.map((marker) => ({
@@ -90,6 +91,7 @@ export function renderMapFeatures(
           marker={marker}
           // An upright marker ignores the map's heading, so a turn must not re-render it.
           mapHeadingDeg={marker.headingDeg === undefined ? 0 : mapHeadingDeg}
+          isTalkBackEnabled={isTalkBackEnabled}
           zIndex={zIndex}
         />
       ),
