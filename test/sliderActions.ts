@@ -19,24 +19,29 @@ function layOutSlider(label: string): Promise<void> {
   );
 }
 
-/** Drags the thumb by `distance` units through `viaDistances`, and releases it. */
-export async function dragSlider(
-  label: string,
-  distance: number,
-  viaDistances: number[] = [],
-): Promise<void> {
-  await layOutSlider(label);
-  const moves = [0, ...viaDistances, distance].map((translationX) => ({
-    state: State.ACTIVE,
-    translationX,
-  }));
-  await runInAct(() => fireGestureHandler(getByGestureTestId(`${label} drag`), moves));
+function getTrackX(label: string, value: number): number {
+  return value - getSlider(label).props.minimumValue + THUMB_SIZE / 2;
 }
 
+/** Touches the track at the first of `values`, moves through the others, and ends in `endState`. */
+export async function dragSlider(
+  label: string,
+  values: number[],
+  endState: State = State.END,
+): Promise<void> {
+  await layOutSlider(label);
+  const positions = values.map((value) => ({ x: getTrackX(label, value) }));
+  const events = [
+    { ...positions[0], state: State.BEGAN },
+    ...positions.map((position) => ({ ...position, state: State.ACTIVE })),
+    { ...positions.at(-1), state: endState },
+  ];
+  await runInAct(() => fireGestureHandler(getByGestureTestId(`${label} drag`), events));
+}
+
+/** The tap is at the window's origin, for the stray-tap filter. */
 export async function tapSlider(label: string, value: number): Promise<void> {
   await layOutSlider(label);
-  const x = value - getSlider(label).props.minimumValue + THUMB_SIZE / 2;
-  await runInAct(() =>
-    fireGestureHandler(getByGestureTestId(`${label} tap`), [{ state: State.ACTIVE, x }]),
-  );
+  const event = { state: State.ACTIVE, x: getTrackX(label, value), absoluteX: 0, absoluteY: 0 };
+  await runInAct(() => fireGestureHandler(getByGestureTestId(`${label} tap`), [event]));
 }

@@ -20,7 +20,7 @@ interface AppSliderProps extends SliderOptions {
 
 /**
  * The platform's slider only draws. Its wrapper takes the input, because the library's view is
- * lower than a touch target and VoiceOver cannot adjust it.
+ * shorter than a touch target and VoiceOver cannot adjust it.
  */
 export function AppSlider({
   valueText,

@@ -1,5 +1,4 @@
 import { createContext, type RefObject, use, useId, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 
 /** Less than it takes to read a new control and decide to press it. */
 const DOUBLE_TAP_INTERVAL_MS = 750;
@@ -25,7 +24,7 @@ function isStrayTap(tap: Tap, previous: Tap): boolean {
 
 interface StrayTapFilter {
   /** For `onPressIn`. The touch may still become a swipe or a scroll, which is not a tap. */
-  registerTouch(event: GestureResponderEvent): void;
+  registerTouch(event: { nativeEvent: { pageX: number; pageY: number } }): void;
   /** For `onPress`. Returns false for a stray tap. A screen reader's press has no touch, and passes. */
   acceptTap(): boolean;
 }

@@ -44,7 +44,7 @@ export function AnchorReadout(): ReactElement {
     if (armed !== null) return `Armed at ${formatClockTime(armed.armedAtMs)}`;
     return anchor === null
       ? 'Mark where the anchor went down, and Telltale wakes you if the boat drifts.'
-      : 'Hold the marker to move it';
+      : 'Hold marker to move';
   });
 
   return (

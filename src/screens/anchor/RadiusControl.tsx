@@ -12,8 +12,6 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 
 const RADIUS_STEP_M = 5;
-/** One stray touch on the slider can multiply the radius, which would all but disarm the watch. */
-const CONFIRMED_GROWTH_FACTOR = 2;
 
 interface RadiusControlProps {
   radiusM: number;
@@ -37,7 +35,8 @@ export function RadiusControl({ radiusM, onDraftChange }: RadiusControlProps): R
   }
 
   function commitRadius(value: number): void {
-    if (armedRadiusM !== null && value > armedRadiusM * CONFIRMED_GROWTH_FACTOR) {
+    // One stray touch on the slider could otherwise end an alarm, or all but disarm the watch.
+    if (armedRadiusM !== null && value > armedRadiusM + RADIUS_STEP_M) {
       onDraftChange(value);
       setIsConfirming(true);
     } else {

@@ -56,7 +56,7 @@ it('starts over when Play is pressed at the end', async () => {
 it('moves the boat with the scrubber', async () => {
   const { map } = await renderReplay(10);
 
-  await dragSlider('Position in the trip', 4);
+  await dragSlider('Position in the trip', [0, 4]);
 
   const boat = map.getProps().markers.find(({ id }) => id === 'boat');
   expect(boat.coordinate.lat).toBeCloseTo(getCoordinateNorthOfOrigin(40).lat, 7);
@@ -66,7 +66,7 @@ it('pauses when the scrubber is dragged', async () => {
   await renderReplay(10);
   await pressControl('Play');
 
-  await dragSlider('Position in the trip', 4);
+  await dragSlider('Position in the trip', [0, 4]);
 
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ function StoppedActivities(): ReactElement | null {
   if (activities.length === 0) return null;
   return (
     <AppText variant="control" tone="warning">
-      This also stops: {activities.join(', ')}.
+      This also stops {activities.join(' and ')}.
     </AppText>
   );
 }

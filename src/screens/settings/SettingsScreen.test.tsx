@@ -74,7 +74,7 @@ it('repeats a step while its button is held', async () => {
 it('tests the chosen sound at the chosen volume', async () => {
   const { app } = await renderApp(ROUTE);
   await pressControl('Beeps', 'radio');
-  await dragSlider('Alarm volume', -100);
+  await dragSlider('Alarm volume', [100, 0]);
 
   await pressControl('Test alarm');
 
@@ -108,7 +108,7 @@ describe('Delete all data', () => {
     await pressControl('Delete all data');
 
     expect(
-      screen.getByText('This also stops: the anchor watch, the trip recording.'),
+      screen.getByText('This also stops the anchor watch and the trip recording.'),
     ).toBeOnTheScreen();
   });
 
