@@ -13,10 +13,10 @@ import { type EngineDisplayState, INITIAL_ENGINE_DISPLAY_STATE } from './engineD
 import { type ExportState, INITIAL_EXPORT_STATE } from './exportState';
 import { type FaultState, INITIAL_FAULT_STATE } from './faultState';
 import { INITIAL_MODULE_STATE, type ModuleState } from './moduleState';
-import { INITIAL_SCAN_STATE, type ScanState } from './scanState';
 import { INITIAL_PERMISSION_STATE } from './permissionState';
 import { INITIAL_PIN_STATE, type PinState } from './pinState';
 import { INITIAL_POSITION_STATE, type PositionState } from './positionState';
+import { INITIAL_SCAN_STATE, type ScanState } from './scanState';
 import { INITIAL_STORAGE_STATE, type StorageState } from './storageState';
 import { INITIAL_TRIP_STATE, type TripState } from './tripState';
 
@@ -28,7 +28,8 @@ export const ANCHOR_WATCH_KEY = 'telltale.anchorWatch';
 export interface Stores {
   alarm: StoreApi<AlarmState>;
   anchorContext: StoreApi<AnchorContextState>;
-  anchorWatch: PersistedStore<AnchorWatch>;
+  /** Saved on every change, and read back by `restoreAnchorWatch`. */
+  anchorWatch: StoreApi<AnchorWatch> & { persist: { clearStorage(): void } };
   app: StoreApi<AppState>;
   barometer: StoreApi<BarometerState>;
   engine: StoreApi<EngineDisplayState>;

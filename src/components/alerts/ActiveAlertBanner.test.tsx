@@ -153,3 +153,34 @@ it('announces an alarm to screen readers once, although its value keeps rising',
 
   expect(announce.mock.calls).toEqual([['Engine overheating · 98 °C. Tap to stop the sound']]);
 });
+
+describe('a damaged anchor watch', () => {
+  function renderDamagedWatch() {
+    return renderApp('/', {
+      configureAdapters: ({ keyValueStorage }) =>
+        keyValueStorage.setItem('telltale.anchorWatch', '{"state":{"a'),
+    });
+  }
+
+  it('is shown, because notifications may be off', async () => {
+    await renderDamagedWatch();
+
+    expect(screen.getByText('Anchor watch is off')).toBeOnTheScreen();
+  });
+
+  it('leaves the banner when it is tapped', async () => {
+    await renderDamagedWatch();
+
+    await pressControl(/^Anchor watch is off/);
+
+    expect(screen.queryByText('Anchor watch is off')).toBeNull();
+  });
+
+  it('leaves the banner when the watch is armed again', async () => {
+    const { app } = await renderDamagedWatch();
+
+    await runInAct(() => armAtOrigin(app));
+
+    expect(screen.queryByText('Anchor watch is off')).toBeNull();
+  });
+});

@@ -26,7 +26,8 @@ function getAlertRoute({ source, id }: Alert): string {
   }[source];
 }
 
-function openAlert(alert: Alert, { module, trips }: Services): void {
+function openAlert(alert: Alert, { anchor, module, trips }: Services): void {
+  if (alert.source === 'anchor') anchor.dismissDamageNotice();
   if (alert.source === 'module') module.dismissLossNotice();
   if (alert.source === 'trip') trips.dismissInterruptionNotice(alert.id);
   // Anchor is a tab, and the tabs are the root of the stack.

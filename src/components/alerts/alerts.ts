@@ -1,4 +1,4 @@
-import { describeAnchorAlarm } from '../../domain/anchor/anchorText';
+import { describeAnchorAlarm, TEXT_BY_DAMAGE } from '../../domain/anchor/anchorText';
 import { type AnchorWatch, getAnchorWatchState } from '../../domain/anchor/anchorWatch';
 import {
   type Fault,
@@ -15,6 +15,7 @@ import {
 } from '../../domain/faults/faultText';
 import type { Settings } from '../../domain/settings/settings';
 import { formatClockTime } from '../../domain/time/formatTime';
+import type { AnchorContextState } from '../../store/anchorContextState';
 import { isDatabaseUnavailable, isWriteFailing, type StorageState } from '../../store/storageState';
 import type { TripState } from '../../store/tripState';
 
@@ -55,6 +56,18 @@ export function getAnchorAlert(watch: AnchorWatch): Alert | null {
   if (message === null) return null;
   const isSounding = getAnchorWatchState(watch) === 'alarming';
   return { ...message, source: 'anchor', id: message.title, severity: 'critical', isSounding };
+}
+
+export function getWatchDamageAlert({ damage }: AnchorContextState): Alert | null {
+  if (damage === null) return null;
+  const message = TEXT_BY_DAMAGE[damage];
+  return {
+    ...message,
+    source: 'anchor',
+    id: message.title,
+    severity: 'warning',
+    isSounding: false,
+  };
 }
 
 export const MODULE_LOST_ALERT: Alert = {

@@ -6,6 +6,7 @@ import {
   getFaultAlert,
   getStorageAlert,
   getTripAlert,
+  getWatchDamageAlert,
   MODULE_LOST_ALERT,
 } from './alerts';
 
@@ -18,6 +19,7 @@ export function useActiveAlert(): { alert: Alert | undefined; otherCount: number
     fault ? getFaultAlert(fault, tempUnit, engineCount) : null,
   );
   const anchorAlert = useStoreFields('anchorWatch', getAnchorAlert);
+  const damageAlert = useStoreFields('anchorContext', getWatchDamageAlert);
   const moduleAlert = useStoreValue('module', (state) =>
     state.hasLossNotice ? MODULE_LOST_ALERT : null,
   );
@@ -25,7 +27,7 @@ export function useActiveAlert(): { alert: Alert | undefined; otherCount: number
   const tripAlert = useStoreFields('trips', getTripAlert);
 
   // The sort is stable: a sounding fault, which one tap ends, comes before a sounding anchor alarm.
-  const rankedAlerts = [faultAlert, anchorAlert, storageAlert, tripAlert]
+  const rankedAlerts = [faultAlert, anchorAlert, damageAlert, storageAlert, tripAlert]
     .filter((candidate) => candidate !== null)
     .sort(compareUrgency);
   // A lost module makes every open fault stale, so only a sounding alarm comes before it.

@@ -2,11 +2,23 @@ import { formatClockTime } from '../time/formatTime';
 import { METER_UNIT } from '../units/displayUnits';
 import { formatValueWithUnit } from '../units/formatValue';
 import type { ArmedWatch, EndedAlarm } from './anchorWatch';
+import type { WatchDamage } from './storedAnchorWatch';
 
 interface AnchorMessage {
   title: string;
   body: string;
 }
+
+export const TEXT_BY_DAMAGE: Record<WatchDamage, AnchorMessage> = {
+  repaired: {
+    title: 'Check the anchor watch',
+    body: 'It is on, but part of it could not be read. Check the anchor point and the radius.',
+  },
+  disarmed: {
+    title: 'Anchor watch is off',
+    body: 'The saved watch could not be read. If you are at anchor, set it again.',
+  },
+};
 
 export function formatMeters(distanceM: number): string {
   return formatValueWithUnit(distanceM, METER_UNIT);

@@ -82,6 +82,10 @@ export class AnchorService {
     this.applyTransition(removeEndedAlarm);
   }
 
+  dismissDamageNotice(): void {
+    this.context.stores.anchorContext.setState({ damage: null });
+  }
+
   async refreshBatteryStatus(): Promise<void> {
     const batteryStatus = await this.context.phoneBattery.readBatteryStatus().catch(() => null);
     this.context.stores.anchorContext.setState({ batteryStatus });

@@ -1,4 +1,5 @@
 import type { LocalNotification } from '../../domain/alarm/notification';
+import { TEXT_BY_DAMAGE } from '../../domain/anchor/anchorText';
 import { parseStoredAnchorWatch, type WatchDamage } from '../../domain/anchor/storedAnchorWatch';
 import { extractStoredValue } from '../../store/createPersistedStore';
 import { ANCHOR_WATCH_KEY } from '../../store/createStores';
@@ -9,20 +10,19 @@ const NOTIFICATION_BY_DAMAGE: Record<WatchDamage, LocalNotification> = {
   repaired: {
     id: 'anchor-repaired',
     kind: 'warning',
-    title: 'Check the anchor watch',
-    body: 'It is on, but part of it could not be read. Check the anchor point and the radius.',
+    ...TEXT_BY_DAMAGE.repaired,
   },
   disarmed: {
     id: 'anchor-disarmed',
     kind: 'alarm',
     sound: 'gpsLost',
     hasSilenceAction: false,
-    title: 'Anchor watch is off',
-    body: 'The saved watch could not be read. If you are at anchor, set it again.',
+    ...TEXT_BY_DAMAGE.disarmed,
   },
 };
 
-function reportDamage({ notifier }: ServiceContext, damage: WatchDamage): void {
+function reportDamage({ notifier, stores }: ServiceContext, damage: WatchDamage): void {
+  stores.anchorContext.setState({ damage });
   ignoreRejection(notifier.postNotification(NOTIFICATION_BY_DAMAGE[damage]));
 }
 
@@ -30,6 +30,7 @@ function reportDamage({ notifier }: ServiceContext, damage: WatchDamage): void {
 function startReportCancellation({ notifier, stores }: ServiceContext): void {
   stores.anchorWatch.subscribe(({ armed }, previous) => {
     if ((armed === null) === (previous.armed === null)) return;
+    stores.anchorContext.setState({ damage: null });
     const { id } = NOTIFICATION_BY_DAMAGE[armed === null ? 'repaired' : 'disarmed'];
     ignoreRejection(notifier.cancelNotification(id));
   });

@@ -90,7 +90,7 @@ export class StorageService {
     stores.trips.setState(INITIAL_TRIP_STATE);
     stores.faults.setState(INITIAL_FAULT_STATE);
     stores.pins.setState(INITIAL_PIN_STATE);
-    stores.anchorContext.setState({ swingTrack: [] });
+    stores.anchorContext.setState({ swingTrack: [], damage: null });
     stores.anchorWatch.setState(DEFAULT_ANCHOR_WATCH);
     stores.anchorWatch.persist.clearStorage();
     stores.settings.setState(DEFAULT_SETTINGS);
