@@ -11,6 +11,7 @@ async function openDriftingApp() {
   await app.page.getByText('Holding').waitFor();
   // The cruising boat leaves a 45 m circle within 10 s.
   await app.advanceTime(10_000);
+  await app.waitForAlarmSound();
   return app;
 }
 

@@ -9,6 +9,7 @@ async function openOverheatingApp() {
   await app.page.getByText('Telltale').click();
   await app.evaluate(({ simulator }) => simulator.setEngineValues({ coolantC: 98 }));
   await app.advanceTime(500);
+  await app.waitForAlarmSound();
   return app;
 }
 

@@ -24,6 +24,8 @@ export interface BrowserApp {
   evaluate<Result>(callback: (phone: SimulatedPhone) => Result | Promise<Result>): Promise<Result>;
   advanceTime(durationMs: number): Promise<void>;
   isAlarmSounding(): Promise<boolean>;
+  /** The browser loads a sound in real time, so it starts a moment after the alarm. */
+  waitForAlarmSound(): Promise<unknown>;
   /** Reloads the page on the stored data, at the current simulated time. */
   restartApp(): Promise<void>;
   /** Rejects if the page threw, logged an error or requested another origin. */
@@ -119,6 +121,8 @@ export async function openApp(
     advanceTime: (durationMs) =>
       phone.evaluate(({ adapters }, ms) => adapters.clock.advanceTime(ms), durationMs),
     isAlarmSounding: () => phone.evaluate(({ adapters }) => adapters.alarmPlayer.isAlarmSounding),
+    waitForAlarmSound: () =>
+      page.waitForFunction(({ adapters }) => adapters.alarmPlayer.isAlarmSounding, phone),
     restartApp: async () => {
       // Simulated time outruns the database worker; a load resolves once its queue is empty.
       await phone.evaluate(({ services }) => services.storage.loadStoredData());
