@@ -6,4 +6,6 @@ export interface ScreenState extends Omit<AppOptions, 'theme' | 'viewport' | 'de
   name: string;
   /** Brings the opened app into the state. */
   prepare?(app: BrowserApp): Promise<unknown>;
+  /** The text that is scrolled to the top, after the text has been scaled. */
+  topText?: string;
 }

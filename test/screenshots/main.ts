@@ -49,6 +49,19 @@ async function waitUntilStill(page: Page): Promise<void> {
   );
 }
 
+/** `scrollIntoView` would also scroll ancestors that clip their content. */
+async function scrollToText(page: Page, text: string): Promise<void> {
+  await page.getByText(text, { exact: true }).evaluate((element) => {
+    let scrollView = element.parentElement;
+    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto')
+      scrollView = scrollView.parentElement;
+    scrollView?.scrollBy(
+      0,
+      element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top,
+    );
+  });
+}
+
 async function setTheme({ page }: BrowserApp, theme: Theme): Promise<void> {
   await page.evaluate(
     async (settings) => (await window.phoneStartup)?.services.stores.settings.setState(settings),
@@ -60,7 +73,7 @@ async function setTheme({ page }: BrowserApp, theme: Theme): Promise<void> {
 async function captureState(
   browser: Browser,
   origin: string,
-  { name, prepare, ...stateOptions }: ScreenState,
+  { name, prepare, topText, ...stateOptions }: ScreenState,
   viewport: ViewportSize,
   { themes, textScales, pixelRatio }: Arguments,
 ): Promise<void> {
@@ -74,6 +87,7 @@ async function captureState(
     await waitUntilStill(app.page);
     for (const textScale of textScales) {
       await scaleText(app.page, textScale);
+      if (topText !== undefined) await scrollToText(app.page, topText);
       for (const theme of themes) {
         await setTheme(app, theme);
         await waitUntilStill(app.page);

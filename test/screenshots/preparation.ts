@@ -15,7 +15,3 @@ export async function setEngineValues(
   );
   await app.advanceTime(1000);
 }
-
-export async function scrollToText({ page }: BrowserApp, text: string): Promise<void> {
-  await page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}

@@ -60,7 +60,7 @@ export default [
     prepare: async (app) => {
       await app.evaluate(({ services }) => services.anchor.setRadius(10));
       await app.advanceTime(70_000);
-      await app.evaluate(({ services }) => services.anchor.setRadius(40));
+      await app.evaluate(({ services }) => services.anchor.setRadius(30));
       await app.advanceTime(2000);
     },
   },
@@ -185,6 +185,15 @@ export default [
     prepare: (app) =>
       app.evaluate(({ services }) =>
         services.stores.position.setState({ hasBackgroundStartFailed: true }),
+      ),
+  },
+  {
+    name: 'anchor-damaged-watch',
+    route,
+    scenario: 'noModule',
+    prepare: (app) =>
+      app.evaluate(({ services }) =>
+        services.stores.anchorContext.setState({ damage: 'disarmed' }),
       ),
   },
 ] satisfies ScreenState[];

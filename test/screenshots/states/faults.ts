@@ -15,6 +15,7 @@ export default [
       await setEngineValues(app, { coolantC: 98, statusWord1: WATER_IN_FUEL_BIT });
       await pressButton(app.page, /Water in fuel/);
     },
+    topText: 'Active · 2',
   },
   {
     name: 'faults-24-volt-offer',

@@ -1,5 +1,4 @@
 import { pressButton } from '../../e2e/userActions';
-import { scrollToText } from '../preparation';
 import type { ScreenState } from '../ScreenState';
 
 const route = '/settings';
@@ -11,19 +10,19 @@ export default [
     route,
     scenario: 'noModule',
     settings: { tempUnit: 'F', voltLow: 23.6, voltHigh: 30, rpmMax: 10_000 },
-    prepare: (app) => scrollToText(app, 'Engine limits'),
+    topText: 'Engine limits',
   },
   {
     name: 'settings-display',
     route,
     scenario: 'noModule',
-    prepare: (app) => scrollToText(app, 'Display'),
+    topText: 'Display',
   },
   {
     name: 'settings-alarm',
     route,
     scenario: 'noModule',
-    prepare: (app) => scrollToText(app, 'Alarm'),
+    topText: 'Alarm',
   },
   {
     name: 'settings-permissions',
@@ -31,7 +30,7 @@ export default [
     scenario: 'noModule',
     deviceProfile: { hasExactAlarmSetting: true, requiresMotionPermission: false },
     permissions: { bluetooth: 'requestable', backgroundLocation: 'denied' },
-    prepare: (app) => scrollToText(app, 'Permissions'),
+    topText: 'Permissions',
   },
   {
     name: 'settings-delete-all',
@@ -46,7 +45,7 @@ export default [
     prepare: async (app) => {
       await pressButton(app.page, 'Delete all data');
       await pressButton(app.page, 'Delete everything');
-      await scrollToText(app, 'All data deleted');
     },
+    topText: 'All data deleted',
   },
 ] satisfies ScreenState[];
