@@ -22,7 +22,7 @@ export function IconBadge({ icon, tone, size = 56 }: IconBadgeProps): ReactEleme
       {icon === 'spinner' ? (
         <ActivityIndicator aria-hidden color={getToneColor(palette, tone)} />
       ) : (
-        <Icon name={icon} size={size / 2} tone={tone} />
+        <Icon name={icon} size={Math.max(16, size / 2)} tone={tone} />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { keepUnitsOnLine } from '../domain/units/formatValue';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
@@ -24,13 +25,18 @@ export function Notice({
   action,
   onDismiss,
 }: NoticeProps): ReactElement {
+  // A short screen gives the body the badge's width, which saves a line or two.
+  const isCompact = useIsShortScreen();
   return (
     <Panel style={styles.notice}>
-      <IconBadge icon={icon} tone={tone} size={40} />
+      {!isCompact && <IconBadge icon={icon} tone={tone} size={40} />}
       <View style={styles.text}>
-        <AppText variant="heading" style={onDismiss && styles.titleBesideDismiss}>
-          {keepUnitsOnLine(title)}
-        </AppText>
+        <View style={[styles.titleRow, onDismiss && styles.titleRowBesideDismiss]}>
+          {isCompact && <IconBadge icon={icon} tone={tone} size={26} />}
+          <AppText variant="heading" style={styles.title}>
+            {keepUnitsOnLine(title)}
+          </AppText>
+        </View>
         <AppText tone="secondary">{keepUnitsOnLine(body)}</AppText>
         {action && <TextButton {...action} style={styles.action} />}
       </View>
@@ -51,7 +57,9 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   dismiss: { position: 'absolute', top: 0, right: 0 },
-  titleBesideDismiss: { marginRight: SPACING.xl },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  titleRowBesideDismiss: { marginRight: SPACING.xl },
   text: { flex: 1, gap: 2 },
   // The touch target's spare height overlaps the card's padding.
   action: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.md + 2 },

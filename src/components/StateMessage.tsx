@@ -29,8 +29,8 @@ export function StateMessage({
           {body}
         </AppText>
       </View>
-      <View style={styles.actions}>
-        {action && <Button {...action} variant="primary" />}
+      <View style={isLandscape ? styles.actionRow : styles.actions}>
+        {action && <Button {...action} variant="primary" style={styles.mainAction} />}
         {children}
       </View>
     </View>
@@ -46,8 +46,10 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { gap: SPACING.sm, maxWidth: 340 },
-  compactContainer: { gap: SPACING.md, paddingVertical: 0 },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.sm },
   wideText: { maxWidth: 520 },
   centered: { textAlign: 'center' },
   actions: { gap: SPACING.sm, width: '100%', maxWidth: 280 },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  mainAction: { minWidth: 160 },
 });

@@ -24,18 +24,30 @@ interface StatisticProps {
   label: string;
   valueText: string;
   unit?: UnitNames;
+  /** Replaces the unit while the value is missing. */
+  missingCaption?: string;
 }
 
 /** A labelled number; several share a row equally. */
-export function Statistic({ label, valueText, unit }: StatisticProps): ReactElement {
+export function Statistic({
+  label,
+  valueText,
+  unit,
+  missingCaption,
+}: StatisticProps): ReactElement {
+  const caption = valueText === MISSING_VALUE_TEXT ? missingCaption : undefined;
   // Seven digits, such as a day's frame count, still fit a third of a 360-point screen.
   const fontSize = Math.min(24, 150 / valueText.length);
   return (
-    <View accessible aria-label={describeReading(label, valueText, unit)} style={styles.column}>
+    <View
+      accessible
+      aria-label={describeReading(label, valueText, unit, caption)}
+      style={styles.column}
+    >
       <AppText variant="label" tone="secondary" numberOfLines={1}>
         {label}
       </AppText>
-      <ValueText valueText={valueText} unitSymbol={unit?.symbol} fontSize={fontSize} />
+      <ValueText valueText={valueText} unitSymbol={caption ?? unit?.symbol} fontSize={fontSize} />
     </View>
   );
 }

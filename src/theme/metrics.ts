@@ -4,8 +4,8 @@ export const RADIUS = { badge: 4, control: 8, tile: 12, sheet: 20, pill: 999 } a
 
 export const TOUCH_TARGET = { minimum: 44, underWay: 56, silence: 72 } as const;
 
-/** Lists and forms stop growing here, in landscape and on tablets. */
-export const MAXIMUM_CONTENT_WIDTH = 600;
+/** Lists and forms stop growing here, on screens wider than a phone in landscape. */
+export const MAXIMUM_CONTENT_WIDTH = 860;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

@@ -32,7 +32,8 @@ export function MapWithPanel({
   const padding = isLandscape
     ? { top: 0, right: RADIUS.sheet, bottom: insets.bottom, left: insets.left }
     : { top: 0, right: 0, bottom: RADIUS.sheet, left: 0 };
-  const sidePanelStyle = { width: SIDE_PANEL_WIDTH + insets.right, paddingRight: insets.right };
+  const sidePanelStyle = { width: SIDE_PANEL_WIDTH + insets.right };
+  const rightPadding = { paddingRight: insets.right + SPACING.lg };
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
@@ -52,11 +53,17 @@ export function MapWithPanel({
           persistentScrollbar
           onLayout={handleScrollLayout}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, rightPadding]}
         >
           {children}
         </ScrollView>
-        <View style={[styles.footer, { borderColor: isOverflowing ? borderColor : panelColor }]}>
+        <View
+          style={[
+            styles.footer,
+            rightPadding,
+            { borderColor: isOverflowing ? borderColor : panelColor },
+          ]}
+        >
           {footer}
         </View>
       </View>
@@ -75,6 +82,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   sidePanel: {
+    // On a small phone the map keeps enough width for the banner.
+    maxWidth: '58%',
     marginLeft: -RADIUS.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderBottomLeftRadius: RADIUS.sheet,

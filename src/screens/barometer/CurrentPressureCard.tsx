@@ -9,7 +9,7 @@ import { TREND_APPEARANCE } from '../../components/trendAppearance';
 import { ValueText } from '../../components/ValueText';
 import { getPressureTrend } from '../../domain/barometer/pressure';
 import { PRESSURE_UNITS } from '../../domain/units/displayUnits';
-import { formatValue } from '../../domain/units/formatValue';
+import { formatValue, keepUnitsOnLine } from '../../domain/units/formatValue';
 import { useSetting, useStoreFields, useStoreValue } from '../../hooks/useStoreValue';
 import { getCurrentPressureHPa } from '../../store/barometerState';
 import { SPACING } from '../../theme/metrics';
@@ -41,7 +41,7 @@ export function CurrentPressureCard(): ReactElement {
               <AppText variant="heading">{appearance.label}</AppText>
             </View>
           )}
-          <AppText tone="secondary">{changeText}</AppText>
+          <AppText tone="secondary">{keepUnitsOnLine(changeText)}</AppText>
         </View>
         <ValueText valueText={valueText} unitSymbol={unit.symbol} fontSize={44} />
       </View>

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useActiveAlert } from '../../components/alerts/useActiveAlert';
 import { Screen } from '../../components/Screen';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { SPACING } from '../../theme/metrics';
 import { ConnectionChip } from './ConnectionChip';
 import { CoolantTile } from './CoolantTile';
@@ -13,6 +15,13 @@ import { FaultsButton } from './FaultsButton';
 import { PressureTile } from './PressureTile';
 import { RpmTile } from './RpmTile';
 import { SpeedTile } from './SpeedTile';
+
+/** A short screen scrolls in any case, so there the dial shrinks only to make room for the banner. */
+function PortraitDialSlot({ children }: PropsWithChildren): ReactElement {
+  const hasBanner = useActiveAlert().alert !== undefined;
+  const isFullSize = useIsShortScreen() && !hasBanner;
+  return <View style={[styles.grow, isFullSize && styles.fullSizeDial]}>{children}</View>;
+}
 
 /** The coolant tile above three rows of two. */
 function TileGrid(): ReactElement {
@@ -73,7 +82,9 @@ export function DashboardScreen(): ReactElement {
       ) : (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={[columnStyle, sidePadding]}>
           <EngineSelector />
-          <RpmTile />
+          <PortraitDialSlot>
+            <RpmTile />
+          </PortraitDialSlot>
           <TileGrid />
         </ScrollView>
       )}
@@ -85,6 +96,7 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
   grow: { flexGrow: 1 },
+  fullSizeDial: { minHeight: 184 },
   landscape: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
   dialColumn: { flexGrow: 4, flexBasis: 0 },
   tileColumn: { flexGrow: 5, flexBasis: 0 },

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeReading } from '../../components/Statistic';
 import { RPM_UNIT } from '../../domain/units/displayUnits';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
@@ -13,9 +12,7 @@ import { TachometerDial } from './tachometer/TachometerDial';
 import { TileFrame } from './TileFrame';
 import { useEngineReading } from './useEngineReading';
 
-/** The dial shrinks to avoid scrolling, except on a short portrait screen, which scrolls in any case. */
-const MINIMUM_HEIGHT = { fitted: 120, scrolled: 184 };
-const TALL_SCREEN_HEIGHT = 800;
+const MINIMUM_HEIGHT = 120;
 
 export function RpmTile(): ReactElement {
   const { settings } = useServices();
@@ -23,10 +20,7 @@ export function RpmTile(): ReactElement {
   const rpmRedline = useSetting('rpmRedline');
   const { valueText, caption } = useEngineReading('rpm', RPM_UNIT);
   const isOverRedline = useStoreValue('engine', ({ sample }) => (sample.rpm ?? 0) >= rpmRedline);
-  const isShortScreen = useWindowDimensions().height < TALL_SCREEN_HEIGHT;
-  const isLandscape = useIsLandscape();
-  const minHeight = MINIMUM_HEIGHT[isShortScreen && !isLandscape ? 'scrolled' : 'fitted'];
-  const [size, handleLayout] = useLayoutSize({ width: minHeight, height: minHeight });
+  const [size, handleLayout] = useLayoutSize({ width: MINIMUM_HEIGHT, height: MINIMUM_HEIGHT });
   const redlineNote = isOverRedline ? 'Redline' : undefined;
   const Tachometer = isAnalog ? TachometerDial : DigitalTachometer;
 
@@ -39,7 +33,7 @@ export function RpmTile(): ReactElement {
       spokenText={describeReading('RPM', valueText, undefined, caption ?? redlineNote)}
       pressHint={isAnalog ? 'Switches to the digital view' : 'Switches to the dial'}
       onPress={() => settings.changeSettings({ rpmView: isAnalog ? 'digital' : 'analog' })}
-      style={{ flexGrow: 1, minHeight }}
+      style={styles.tile}
     >
       <View onLayout={handleLayout} style={styles.face}>
         <Tachometer
@@ -55,6 +49,7 @@ export function RpmTile(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minHeight: MINIMUM_HEIGHT },
   // Out of the flow: the tile's height comes from the screen, and the dial's from the tile.
   face: {
     position: 'absolute',

@@ -18,15 +18,20 @@ function StopSoundButton(): ReactElement | null {
   const { alert } = useActiveAlert();
   if (!alert?.isSounding) return null;
   return (
-    <Button
-      label={alert.title}
-      icon="volume-off"
-      variant="alarm"
-      size="underWay"
-      onPress={() =>
-        alert.source === 'fault' ? faults.acknowledgeFault(alert.id) : anchor.silenceAnchorAlarm()
-      }
-    />
+    <>
+      <AppText variant="heading" tone="critical" style={styles.line}>
+        {alert.title}
+      </AppText>
+      <Button
+        label="Stop the sound"
+        icon="volume-off"
+        variant="alarm"
+        size="underWay"
+        onPress={() =>
+          alert.source === 'fault' ? faults.acknowledgeFault(alert.id) : anchor.silenceAnchorAlarm()
+        }
+      />
+    </>
   );
 }
 
@@ -50,7 +55,7 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
             variant="caption"
             tone="secondary"
             numberOfLines={4}
-            style={styles.cause}
+            style={styles.line}
           >
             {error.message}
           </AppText>
@@ -62,5 +67,5 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  cause: { textAlign: 'center' },
+  line: { width: '100%', textAlign: 'center' },
 });

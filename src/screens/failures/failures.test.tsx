@@ -37,7 +37,7 @@ describe('a render error', () => {
   it('still lets the user stop a sounding alarm', async () => {
     const { app } = await renderFailedDashboard();
 
-    await pressControl('Engine overheating · 98 °C');
+    await pressControl('Stop the sound');
 
     expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(false);
   });

@@ -15,6 +15,8 @@ import { PlaybackControls } from './PlaybackControls';
 import { ReplayMap } from './ReplayMap';
 import { usePlayback } from './usePlayback';
 
+const MISSING_CAPTION = 'Not logged';
+
 export function ReplayPlayer({ trip, track }: { trip: Trip; track: ReplayTrack }): ReactElement {
   const speedUnit = SPEED_UNITS[useSetting('speedUnit')];
   const temperatureUnit = TEMPERATURE_UNITS[useSetting('tempUnit')];
@@ -36,12 +38,22 @@ export function ReplayPlayer({ trip, track }: { trip: Trip; track: ReplayTrack }
       footer={<ExportControl trip={trip} />}
     >
       <View style={styles.statistics}>
-        <Statistic label="Speed" valueText={formatValue(speedMs, speedUnit)} unit={speedUnit} />
-        <Statistic label="RPM" valueText={formatValue(rpm, RPM_UNIT)} />
+        <Statistic
+          label="Speed"
+          valueText={formatValue(speedMs, speedUnit)}
+          unit={speedUnit}
+          missingCaption={MISSING_CAPTION}
+        />
+        <Statistic
+          label="RPM"
+          valueText={formatValue(rpm, RPM_UNIT)}
+          missingCaption={MISSING_CAPTION}
+        />
         <Statistic
           label="Coolant"
           valueText={formatValue(coolantC, temperatureUnit)}
           unit={temperatureUnit}
+          missingCaption={MISSING_CAPTION}
         />
       </View>
       <PlaybackControls

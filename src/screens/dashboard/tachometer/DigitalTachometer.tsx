@@ -25,7 +25,7 @@ const SegmentBar = memo(function SegmentBar({ height }: { height: number }): Rea
     const isLit = index < litCount;
     const paint =
       index >= firstRedIndex
-        ? { backgroundColor: criticalFillColor, opacity: isLit ? 1 : 0.3 }
+        ? { backgroundColor: criticalFillColor, opacity: isLit ? 1 : 0.45 }
         : { backgroundColor: isLit ? accentColor : controlColor };
     return <View key={index} style={[styles.segment, paint]} />;
   }

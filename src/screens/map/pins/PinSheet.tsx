@@ -86,8 +86,8 @@ export function PinSheet({
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet
-        // The library measures the screen once, so it needs a new instance after a rotation.
-        key={String(isLandscape)}
+        // The library keeps its old position when its container changes size, so it is remounted.
+        key={`${isLandscape}:${topInset}`}
         // The library's default groups the whole sheet into one screen-reader element.
         accessible={false}
         topInset={topInset}
