@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,8 @@ const APPEARANCE_BY_STATUS = {
   overheating: { icon: 'alert-octagon', tone: 'critical', notePrefix: 'Overheating · limit' },
 } as const;
 
+const CONNECT_NOTE = 'Connect a module';
+
 export function CoolantTile(): ReactElement {
   const coolantWarnC = useSetting('coolantWarnC');
   const unit = TEMPERATURE_UNITS[useSetting('tempUnit')];
@@ -33,13 +36,17 @@ export function CoolantTile(): ReactElement {
   const note = isUnprotected
     ? 'No alarm without data'
     : `${notePrefix} ${formatValueWithUnit(coolantWarnC, unit)}`;
+  const hasModule = useStoreValue('settings', (state) => state.rememberedModuleId !== null);
   const isLandscape = useIsLandscape();
 
   return (
     <TileFrame
       icon={icon}
       label="Coolant"
-      note={note}
+      note={hasModule ? note : CONNECT_NOTE}
+      noteTone={hasModule ? tone : 'accent'}
+      pressHint={CONNECT_NOTE}
+      onPress={hasModule ? undefined : () => router.navigate('/module')}
       tone={tone}
       spokenText={describeReading('Coolant', valueText, unit, caption ?? note)}
     >

@@ -124,3 +124,11 @@ describe('speed tile', () => {
     expect(screen.getByLabelText('RPM, 3200')).toBeOnTheScreen();
   });
 });
+
+it('leads from the coolant tile to Module while no module is remembered', async () => {
+  await renderApp('/');
+
+  await pressControl(/^Coolant/);
+
+  expect(screen.getByRole('heading', { name: 'Module' })).toBeOnTheScreen();
+});

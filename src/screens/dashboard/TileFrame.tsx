@@ -17,6 +17,8 @@ export interface TileFrameProps {
   spokenText: string;
   /** At the right end of the header. */
   note?: string;
+  /** `tone` by default. */
+  noteTone?: Tone;
   /** Set only for trouble. */
   tone?: Tone;
   onPress?: () => void;
@@ -25,7 +27,7 @@ export interface TileFrameProps {
   style?: StyleProp<ViewStyle>;
 }
 
-type TileHeaderProps = Pick<TileFrameProps, 'icon' | 'label' | 'note' | 'tone'>;
+type TileHeaderProps = Pick<TileFrameProps, 'icon' | 'label' | 'note' | 'noteTone' | 'tone'>;
 
 /** Memoized, because a tile's value changes far more often than its header. */
 const TileHeader = memo(function TileHeader({
@@ -33,6 +35,7 @@ const TileHeader = memo(function TileHeader({
   label,
   note,
   tone = 'secondary',
+  noteTone = tone,
 }: TileHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
@@ -41,7 +44,7 @@ const TileHeader = memo(function TileHeader({
         {label}
       </AppText>
       {note !== undefined && (
-        <AppText variant="caption" tone={tone} style={styles.note}>
+        <AppText variant="caption" tone={noteTone} style={styles.note}>
           {keepUnitsOnLine(note)}
         </AppText>
       )}
@@ -55,6 +58,7 @@ export function TileFrame({
   label,
   spokenText,
   note,
+  noteTone,
   tone,
   onPress,
   pressHint,
@@ -65,7 +69,7 @@ export function TileFrame({
   const frameStyle = [usePanelStyle(tone), styles.tile, isLandscape && styles.compactTile, style];
   const content = (
     <>
-      <TileHeader icon={icon} label={label} note={note} tone={tone} />
+      <TileHeader icon={icon} label={label} note={note} noteTone={noteTone} tone={tone} />
       {children}
     </>
   );

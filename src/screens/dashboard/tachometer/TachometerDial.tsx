@@ -11,7 +11,29 @@ import type { TachometerProps } from './TachometerProps';
 /** Keeps the arc clear of the tile's corner labels. */
 const MAXIMUM_WIDTH_RATIO = 0.9;
 
-export function TachometerDial({
+/** In a tile that is lower than this, the number inside the dial would be too small to read. */
+const MINIMUM_INSET_READOUT_HEIGHT = 135;
+const SIDE_READOUT_WIDTH = 124;
+/** The width of the tile's label, which the dial stays clear of. */
+const LABEL_WIDTH = 56;
+
+function DialWithSideReadout({ width, height, valueText, tone }: TachometerProps): ReactElement {
+  const dialWidth = width - SIDE_READOUT_WIDTH - LABEL_WIDTH;
+  const scale = Math.min(dialWidth / DIAL_WIDTH, height / DIAL_HEIGHT);
+  return (
+    <View style={styles.row}>
+      <View style={{ width: DIAL_WIDTH * scale, height: DIAL_HEIGHT * scale }}>
+        <DialFace scale={scale} isLive />
+        <DialNeedle scale={scale} />
+      </View>
+      <View style={styles.sideReadout}>
+        <ValueText valueText={valueText} fontSize={valueText.length > 4 ? 38 : 46} tone={tone} />
+      </View>
+    </View>
+  );
+}
+
+function DialWithInsetReadout({
   width,
   height,
   valueText,
@@ -37,6 +59,19 @@ export function TachometerDial({
   );
 }
 
+export function TachometerDial(props: TachometerProps): ReactElement {
+  const { width, height, caption } = props;
+  const isLowAndWide =
+    height < MINIMUM_INSET_READOUT_HEIGHT && width > 2 * MINIMUM_INSET_READOUT_HEIGHT;
+  return isLowAndWide && caption === null ? (
+    <DialWithSideReadout {...props} />
+  ) : (
+    <DialWithInsetReadout {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { alignSelf: 'flex-end', flexDirection: 'row', alignItems: 'flex-end' },
+  sideReadout: { width: SIDE_READOUT_WIDTH, alignItems: 'flex-end' },
   readout: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
 });
