@@ -11,18 +11,22 @@ interface ValueTextProps {
   unitSymbol?: string;
   fontSize: number;
   tone?: Tone;
+  /** For a small figure in a row that can wrap. */
+  allowFontScaling?: boolean;
 }
 
 const UnitText = memo(function UnitText({
   symbol,
   fontSize,
+  allowFontScaling,
 }: {
   symbol: string;
   fontSize: number;
+  allowFontScaling: boolean;
 }): ReactElement {
   return (
     <AppText
-      allowFontScaling={false}
+      allowFontScaling={allowFontScaling}
       variant="control"
       tone="secondary"
       style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
@@ -32,28 +36,28 @@ const UnitText = memo(function UnitText({
   );
 });
 
-/** An instrument's number with its unit. Its container sets its size, so it ignores text scaling. */
+/** An instrument's number with its unit. Its container sets its size, so by default it ignores text scaling. */
 export function ValueText({
   valueText,
   unitSymbol,
   fontSize,
   tone = 'primary',
+  allowFontScaling = false,
 }: ValueTextProps): ReactElement {
   const isMissing = valueText === MISSING_VALUE_TEXT;
   const unitFontSize = Math.max(12, Math.round(Math.min(22, fontSize * 0.44)));
   return (
     <View style={styles.row}>
       <AppText
-        allowFontScaling={false}
+        allowFontScaling={allowFontScaling}
         tone={isMissing ? 'secondary' : tone}
-        style={[
-          getValueStyle(fontSize),
-          isMissing && [styles.missingValue, { fontSize: unitFontSize * 1.4 }],
-        ]}
+        style={[getValueStyle(fontSize), isMissing && styles.missingValue]}
       >
         {valueText}
       </AppText>
-      {unitSymbol !== undefined && <UnitText symbol={unitSymbol} fontSize={unitFontSize} />}
+      {unitSymbol !== undefined && (
+        <UnitText symbol={unitSymbol} fontSize={unitFontSize} allowFontScaling={allowFontScaling} />
+      )}
     </View>
   );
 }

@@ -5,10 +5,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { hasAlarmCause } from '../domain/anchor/anchorWatch';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import { usePalette } from '../hooks/usePalette';
 import { useStoreValue } from '../hooks/useStoreValue';
+import { useAnchorStatus } from '../screens/anchor/useAnchorStatus';
 import { RADIUS, TOUCH_TARGET } from '../theme/metrics';
 import { FONT_FAMILY } from '../theme/typography';
 
@@ -26,15 +26,22 @@ const RAIL_WIDTH = 76;
 
 /** A bar along the bottom, or a rail on the left in landscape. A dot marks a running activity. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { borderColor, criticalColor, panelColor, successColor } = usePalette();
+  const { borderColor, criticalColor, panelColor, successColor, warningColor } = usePalette();
   const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
-  const isArmed = useStoreValue('anchorWatch', ({ armed }) => armed !== null);
-  const hasAnchorAlarm = useStoreValue('anchorWatch', hasAlarmCause);
-  const activityByRouteName: Record<string, { label: string; color: string } | false> = {
-    map: isRecording && { label: 'recording', color: criticalColor },
-    anchor: hasAnchorAlarm
-      ? { label: 'alarm', color: criticalColor }
-      : isArmed && { label: 'armed', color: successColor },
+  const uncertain = { label: 'armed, uncertain', color: warningColor };
+  const alarm = { label: 'alarm', color: criticalColor };
+  const anchorActivity = {
+    notSet: null,
+    set: null,
+    holding: { label: 'armed', color: successColor },
+    noCurrentFix: uncertain,
+    possiblyOutside: uncertain,
+    dragging: alarm,
+    gpsLost: alarm,
+  }[useAnchorStatus()];
+  const activityByRouteName: Record<string, { label: string; color: string } | null> = {
+    map: isRecording ? { label: 'recording', color: criticalColor } : null,
+    anchor: anchorActivity,
   };
   const layoutStyle = useIsLandscape()
     ? [

@@ -78,5 +78,7 @@ export function getToneColor(palette: Palette, tone: Tone): string {
 
 /** The tone's color at 15 % over a panel. It is opaque, so it also works over map imagery. */
 export function getTintColor(palette: Palette, tone: Tone): string {
-  return scaleLinear([0, 1], [palette.panelColor, getToneColor(palette, tone)])(TINT_RATIO);
+  // The light theme's warning color is brown, and its tint would look like the critical one.
+  const color = tone === 'warning' ? PALETTES.dark.warningColor : getToneColor(palette, tone);
+  return scaleLinear([0, 1], [palette.panelColor, color])(TINT_RATIO);
 }

@@ -13,7 +13,7 @@ export function BackgroundFailureNotice(): ReactElement | null {
     <Notice
       icon="cellphone-lock"
       title="Keep Telltale open"
-      body="The phone won’t let Telltale run while it is locked, so check its location and battery settings."
+      body="It can’t run while the phone is locked. Check its location and battery settings."
       action={{ label: 'Open settings', onPress: () => permissions.openSystemSettings('app') }}
     />
   );

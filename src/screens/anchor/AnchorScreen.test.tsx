@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressControl, renderApp, runInAct } from '../../../test/renderApp';
+import { getTab, pressControl, renderApp, runInAct } from '../../../test/renderApp';
 import { armAtOrigin, getWatchState, sendFixesAt } from '../../../test/support/anchorActions';
 import { getCoordinateNorthOfOrigin, ORIGIN } from '../../../test/TestApp';
 
@@ -139,4 +139,12 @@ it.each([
   await pressControl(answer);
 
   expect(getWatchState(app)).toBe(expectedState);
+});
+
+it('marks the Anchor tab as uncertain without a current fix', async () => {
+  const { app } = await renderArmedWatch();
+
+  await runInAct(() => app.advanceTime(10_000));
+
+  expect(getTab('Anchor, armed, uncertain')).toBeOnTheScreen();
 });

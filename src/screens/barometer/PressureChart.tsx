@@ -1,6 +1,6 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
@@ -12,11 +12,11 @@ import {
 } from '../../domain/barometer/pressure';
 import { formatClockTime } from '../../domain/time/formatTime';
 import { type DisplayUnit, toDisplayValue } from '../../domain/units/displayUnits';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePalette } from '../../hooks/usePalette';
 
-const HEIGHT = { portrait: 220, landscape: 150 };
+/** The chart's height for a window's height. */
+const getChartHeight = scaleLinear([390, 930], [150, 320]).clamp(true);
 const MARGIN = { top: 8, right: 4, bottom: 26, left: 42 };
 const TICK_COUNT = 4;
 const LABEL_WIDTH = 40;
@@ -52,7 +52,7 @@ export function PressureChart({
 }: PressureChartProps): ReactElement {
   const { accentColor, borderColor } = usePalette();
   const [{ width }, handleLayout] = useLayoutSize();
-  const height = useIsLandscape() ? HEIGHT.landscape : HEIGHT.portrait;
+  const height = getChartHeight(useWindowDimensions().height);
   const baselineY = height - MARGIN.bottom;
   const rightX = width - MARGIN.right;
   const endMs = readings.at(-1)?.timestampMs ?? 0;

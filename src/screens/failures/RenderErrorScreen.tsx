@@ -7,21 +7,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveAlert } from '../../components/alerts/useActiveAlert';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Panel } from '../../components/Panel';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StateMessage } from '../../components/StateMessage';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/metrics';
 
-/** The navigator is gone here, so this button takes the place of the banner. */
-function StopSoundButton(): ReactElement | null {
+/** The navigator is gone here, so this panel replaces the banner. */
+function SoundingAlarmPanel(): ReactElement | null {
   const { anchor, faults } = useServices();
   const { alert } = useActiveAlert();
   if (!alert?.isSounding) return null;
   return (
-    <>
-      <AppText variant="heading" tone="critical" style={styles.line}>
-        {alert.title}
-      </AppText>
+    <Panel tone="critical" style={styles.alarm}>
+      <AppText variant="heading">{alert.title}</AppText>
       <Button
         label="Stop the sound"
         icon="volume-off"
@@ -31,7 +31,7 @@ function StopSoundButton(): ReactElement | null {
           alert.source === 'fault' ? faults.acknowledgeFault(alert.id) : anchor.silenceAnchorAlarm()
         }
       />
-    </>
+    </Panel>
   );
 }
 
@@ -42,6 +42,7 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
   return (
     <View style={[styles.screen, { backgroundColor: screenColor, paddingTop: top }]}>
       <ScrollContent>
+        <SoundingAlarmPanel />
         <StateMessage
           icon="alert-circle-outline"
           tone="warning"
@@ -49,15 +50,14 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
           body="Alarms and trip recording are still running, and your data is safe."
           action={{ label: 'Retry', onPress: () => void retry() }}
         >
-          <StopSoundButton />
           <AppText
             selectable
             variant="caption"
             tone="secondary"
             numberOfLines={4}
-            style={styles.line}
+            style={styles.details}
           >
-            {error.message}
+            Details: {error.message}
           </AppText>
         </StateMessage>
       </ScrollContent>
@@ -67,5 +67,6 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactEl
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  line: { width: '100%', textAlign: 'center' },
+  alarm: { gap: SPACING.sm, marginTop: SPACING.sm, padding: SPACING.md },
+  details: { width: '100%', textAlign: 'center' },
 });

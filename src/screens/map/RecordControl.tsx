@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.lg + SPACING.xs,
   },
-  progress: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  progress: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   // Two lines fit the pill at the largest text size.
   progressText: { flexShrink: 1, lineHeight: 19 },
   stopTarget: { minHeight: TOUCH_TARGET.underWay - 2, padding: SPACING.xs + 1 },

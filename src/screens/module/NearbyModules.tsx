@@ -96,7 +96,7 @@ export function NearbyModules(): ReactElement {
       )}
       {replacement && (
         <Dialog
-          title="Switch to this module?"
+          title={`Switch to ${replacement.name ?? 'this module'}?`}
           body="Telltale forgets the current module, stops watching its engine and clears its active faults."
           confirmButton={{ label: 'Switch module', onPress: () => connectModule(replacement) }}
           onCancel={() => setReplacement(null)}

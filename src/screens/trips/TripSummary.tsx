@@ -13,7 +13,7 @@ import { useSetting } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { TrackThumbnail } from './TrackThumbnail';
 
-const FIGURE_FONT_SIZE = 16;
+const FIGURE_PROPS = { fontSize: 16, allowFontScaling: true };
 
 export function TripSummary({ trip }: { trip: Trip }): ReactElement {
   const speedUnitKey = useSetting('speedUnit');
@@ -28,19 +28,16 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
           {format(trip.startedAtMs, 'EEE d MMM, HH:mm')}
         </AppText>
         <View style={styles.figures}>
-          <ValueText
-            valueText={formatDuration(getTripDurationMs(trip))}
-            fontSize={FIGURE_FONT_SIZE}
-          />
+          <ValueText valueText={formatDuration(getTripDurationMs(trip))} {...FIGURE_PROPS} />
           <ValueText
             valueText={formatValue(trip.distanceM, distanceUnit)}
             unitSymbol={distanceUnit.symbol}
-            fontSize={FIGURE_FONT_SIZE}
+            {...FIGURE_PROPS}
           />
           <ValueText
             valueText={formatValue(suppressSpeedNoise(trip.maxSpeedMs), speedUnit)}
             unitSymbol={`${speedUnit.symbol} max`}
-            fontSize={FIGURE_FONT_SIZE}
+            {...FIGURE_PROPS}
           />
         </View>
       </View>
@@ -54,8 +51,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
     marginTop: SPACING.sm - 2,
   },
 });
