@@ -10,13 +10,10 @@ import { startPreviewServer } from '../e2e/previewServer';
 import { type Arguments, parseArguments, type Theme } from './parseArguments';
 import { scaleText } from './scaleText';
 import type { ScreenState } from './ScreenState';
+import { waitUntilStill } from './waitUntilStill';
 
 const STATES_DIRECTORY = path.join(__dirname, 'states');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-/** The page counts as still after this long without a change to its elements. */
-const QUIET_PERIOD_MS = 300;
-/** A spinner never stops. */
-const STILLNESS_TIMEOUT_MS = 3000;
 
 async function loadStates(nameFilters: string[]): Promise<ScreenState[]> {
   const stateModules: { default: ScreenState[] }[] = await Promise.all(
@@ -29,24 +26,6 @@ async function loadStates(nameFilters: string[]): Promise<ScreenState[]> {
     );
   if (states.length === 0) throw new Error(`No state matches: nameFilters=${nameFilters.join()}`);
   return states;
-}
-
-/** Waits for fonts, and for JavaScript-driven animations such as the needle and sheets. */
-async function waitUntilStill(page: Page): Promise<void> {
-  await page.evaluate(
-    async ([quietPeriodMs, timeoutMs]) => {
-      await document.fonts.ready;
-      await new Promise((resolve) => {
-        setTimeout(resolve, timeoutMs);
-        let timerId = setTimeout(resolve, quietPeriodMs);
-        new MutationObserver(() => {
-          clearTimeout(timerId);
-          timerId = setTimeout(resolve, quietPeriodMs);
-        }).observe(document, { subtree: true, childList: true, attributes: true });
-      });
-    },
-    [QUIET_PERIOD_MS, STILLNESS_TIMEOUT_MS],
-  );
 }
 
 /** `scrollIntoView` would also scroll ancestors that clip their content. */
@@ -84,7 +63,6 @@ async function captureState(
   });
   try {
     await prepare?.(app);
-    await waitUntilStill(app.page);
     for (const textScale of textScales) {
       await scaleText(app.page, textScale);
       if (topText !== undefined) await scrollToText(app.page, topText);

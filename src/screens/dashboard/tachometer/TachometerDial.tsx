@@ -27,7 +27,7 @@ function DialWithSideReadout({ width, height, valueText, tone }: TachometerProps
         <DialNeedle scale={scale} />
       </View>
       <View style={styles.sideReadout}>
-        <ValueText valueText={valueText} fontSize={valueText.length > 4 ? 38 : 46} tone={tone} />
+        <ValueText valueText={valueText} fontSize={valueText.length > 4 ? 34 : 42} tone={tone} />
       </View>
     </View>
   );
