@@ -13,7 +13,7 @@ import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { CoolantTrend } from './CoolantTrend';
 import { TileFrame } from './TileFrame';
-import { NO_DATA_CAPTION, useEngineReading, useHasOpenFault } from './useEngineReading';
+import { useEngineReading, useHasOpenFault } from './useEngineReading';
 
 const APPEARANCE_BY_STATUS = {
   normal: { icon: 'coolant-temperature', tone: undefined, notePrefix: 'Alarm at' },
@@ -32,7 +32,7 @@ export function CoolantTile(): ReactElement {
     getCoolantStatus(sample.coolantC, coolantWarnC, hasOpenFault),
   );
   const { icon, tone, notePrefix } = APPEARANCE_BY_STATUS[status];
-  const isUnprotected = caption === NO_DATA_CAPTION && status === 'normal';
+  const isUnprotected = caption !== null && status === 'normal';
   const note = isUnprotected
     ? 'No alarm without data'
     : `${notePrefix} ${formatValueWithUnit(coolantWarnC, unit)}`;

@@ -132,3 +132,12 @@ it('leads from the coolant tile to Module while no module is remembered', async 
 
   expect(screen.getByRole('heading', { name: 'Module' })).toBeOnTheScreen();
 });
+
+it('promises no coolant alarm while the module is lost', async () => {
+  const app = await renderConnectedApp('/');
+  await runInAct(() => app.sendDynamicFrame({ coolantC: 80 }));
+
+  await runInAct(() => app.advanceTime(6000));
+
+  expect(screen.getByText('No alarm without data')).toBeOnTheScreen();
+});

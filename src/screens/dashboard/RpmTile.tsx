@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSetting, useStoreValue } from '../../hooks/useStoreValue';
 import { SPACING } from '../../theme/metrics';
 import { DigitalTachometer } from './tachometer/DigitalTachometer';
-import { TachometerDial } from './tachometer/TachometerDial';
+import { hasSideReadout, TachometerDial } from './tachometer/TachometerDial';
 import { TileFrame } from './TileFrame';
 import { useEngineReading } from './useEngineReading';
 
@@ -22,13 +22,15 @@ export function RpmTile(): ReactElement {
   const isOverRedline = useStoreValue('engine', ({ sample }) => (sample.rpm ?? 0) >= rpmRedline);
   const [size, handleLayout] = useLayoutSize({ width: MINIMUM_HEIGHT, height: MINIMUM_HEIGHT });
   const redlineNote = isOverRedline ? 'Redline' : undefined;
+  // Above a side readout, the note would seem to multiply the number.
+  const scaleNote = isAnalog && !hasSideReadout(size, caption) ? '× 1000' : undefined;
   const Tachometer = isAnalog ? TachometerDial : DigitalTachometer;
 
   return (
     <TileFrame
       icon={isOverRedline ? 'alert' : 'engine-outline'}
       label="RPM"
-      note={redlineNote ?? (isAnalog ? '× 1000' : undefined)}
+      note={redlineNote ?? scaleNote}
       tone={isOverRedline ? 'critical' : undefined}
       spokenText={describeReading('RPM', valueText, undefined, caption ?? redlineNote)}
       pressHint={isAnalog ? 'Switches to the digital view' : 'Switches to the dial'}

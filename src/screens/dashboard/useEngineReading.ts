@@ -6,7 +6,7 @@ import { useStoreValue } from '../../hooks/useStoreValue';
 import { findOpenFault } from '../../store/faultState';
 
 /** A module is connected, but its engine does not send the field. */
-export const NO_DATA_CAPTION = 'No data';
+const NO_DATA_CAPTION = 'No data';
 
 export interface Reading {
   valueText: string;

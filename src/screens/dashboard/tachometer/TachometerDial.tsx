@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ValueText } from '../../../components/ValueText';
+import type { Size } from '../../../hooks/useLayoutSize';
 import { DialFace } from './DialFace';
 import { DIAL_HEIGHT, DIAL_WIDTH } from './dialGeometry';
 import { DialNeedle } from './DialNeedle';
@@ -59,15 +60,15 @@ function DialWithInsetReadout({
   );
 }
 
-export function TachometerDial(props: TachometerProps): ReactElement {
-  const { width, height, caption } = props;
+export function hasSideReadout({ width, height }: Size, caption: string | null): boolean {
   const isLowAndWide =
     height < MINIMUM_INSET_READOUT_HEIGHT && width > 2 * MINIMUM_INSET_READOUT_HEIGHT;
-  return isLowAndWide && caption === null ? (
-    <DialWithSideReadout {...props} />
-  ) : (
-    <DialWithInsetReadout {...props} />
-  );
+  return isLowAndWide && caption === null;
+}
+
+export function TachometerDial(props: TachometerProps): ReactElement {
+  const Dial = hasSideReadout(props, props.caption) ? DialWithSideReadout : DialWithInsetReadout;
+  return <Dial {...props} />;
 }
 
 const styles = StyleSheet.create({
