@@ -19,8 +19,13 @@ function layOutSlider(label: string): Promise<void> {
   );
 }
 
-function getTrackX(label: string, value: number): number {
-  return value - getSlider(label).props.minimumValue + THUMB_SIZE / 2;
+/** For the stray-tap filter, every point is at the window's origin. */
+function getTouchPoint(label: string, value: number) {
+  return {
+    x: value - getSlider(label).props.minimumValue + THUMB_SIZE / 2,
+    absoluteX: 0,
+    absoluteY: 0,
+  };
 }
 
 /** Touches the track at the first of `values`, moves through the others, and ends in `endState`. */
@@ -30,7 +35,7 @@ export async function dragSlider(
   endState: State = State.END,
 ): Promise<void> {
   await layOutSlider(label);
-  const positions = values.map((value) => ({ x: getTrackX(label, value) }));
+  const positions = values.map((value) => getTouchPoint(label, value));
   const events = [
     { ...positions[0], state: State.BEGAN },
     ...positions.map((position) => ({ ...position, state: State.ACTIVE })),
@@ -39,9 +44,8 @@ export async function dragSlider(
   await runInAct(() => fireGestureHandler(getByGestureTestId(`${label} drag`), events));
 }
 
-/** The tap is at the window's origin, for the stray-tap filter. */
 export async function tapSlider(label: string, value: number): Promise<void> {
   await layOutSlider(label);
-  const event = { state: State.ACTIVE, x: getTrackX(label, value), absoluteX: 0, absoluteY: 0 };
+  const event = { state: State.ACTIVE, ...getTouchPoint(label, value) };
   await runInAct(() => fireGestureHandler(getByGestureTestId(`${label} tap`), [event]));
 }

@@ -6,11 +6,17 @@ import { useStrayTapFilter } from '../hooks/useStrayTapFilter';
 import { TOUCH_TARGET } from '../theme/metrics';
 
 export const THUMB_SIZE = 24;
-/** Less than a scroll view's threshold, so that a sideways drag reaches the slider first. */
-const DRAG_THRESHOLD = 5;
-const SCROLL_THRESHOLD = 10;
+/** A touch that moves this far sideways is a drag; vertically, a scroll. Scroll views need no less. */
+const MOVE_THRESHOLD = 8;
 /** The library's default of 500 ms would ignore a slow press. */
 const TAP_TIMEOUT_MS = 3000;
+
+/** `x` is relative to the slider, and the others to the window. */
+interface TouchPoint {
+  x: number;
+  absoluteX: number;
+  absoluteY: number;
+}
 
 export interface SliderOptions {
   label: string;
@@ -57,18 +63,25 @@ export function useSliderGesture(
     return Math.abs(x - xScale(value)) <= TOUCH_TARGET.minimum / 2;
   }
 
-  function beginDrag({ x }: { x: number }): void {
+  function beginDrag({ x }: TouchPoint): void {
     dragStartRef.current = { value, thumbOffsetX: isOnThumb(x) ? xScale(value) - x : 0 };
     setIsPressed(true);
   }
 
-  function updateDrag({ x }: { x: number }): void {
+  function updateDrag({ x }: TouchPoint): void {
     onDrag(getValueAt(x + dragStartRef.current.thumbOffsetX));
   }
 
-  function endDrag({ x }: { x: number }, isCompleted: boolean): void {
+  /** A short drag counts as a tap too, because a wet finger slides. */
+  function acceptRelease({ absoluteX, absoluteY }: TouchPoint): boolean {
+    registerTouch({ nativeEvent: { pageX: absoluteX, pageY: absoluteY } });
+    return acceptTap();
+  }
+
+  function endDrag(point: TouchPoint, isCompleted: boolean): void {
     const dragStart = dragStartRef.current;
-    onCommit(isCompleted ? getValueAt(x + dragStart.thumbOffsetX) : dragStart.value);
+    const isAccepted = isCompleted && acceptRelease(point);
+    onCommit(isAccepted ? getValueAt(point.x + dragStart.thumbOffsetX) : dragStart.value);
   }
 
   /* eslint-disable react-hooks/refs -- The gesture calls these handlers on events, not during render. */
@@ -76,8 +89,9 @@ export function useSliderGesture(
     .withTestId(`${label} drag`)
     .enabled(!isDisabled)
     .runOnJS(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+    .maxPointers(1)
+    .activeOffsetX([-MOVE_THRESHOLD, MOVE_THRESHOLD])
+    .failOffsetY([-MOVE_THRESHOLD, MOVE_THRESHOLD])
     .onBegin(beginDrag)
     .onUpdate(updateDrag)
     .onEnd(endDrag)
@@ -87,11 +101,10 @@ export function useSliderGesture(
     .withTestId(`${label} tap`)
     .enabled(!isDisabled)
     .runOnJS(true)
-    .maxDistance(SCROLL_THRESHOLD)
+    .maxDistance(MOVE_THRESHOLD)
     .maxDuration(TAP_TIMEOUT_MS)
-    .onStart(({ x, absoluteX, absoluteY }) => {
-      registerTouch({ nativeEvent: { pageX: absoluteX, pageY: absoluteY } });
-      if (acceptTap() && !isOnThumb(x)) onCommit(getValueAt(x));
+    .onStart((point) => {
+      if (acceptRelease(point) && !isOnThumb(point.x)) onCommit(getValueAt(point.x));
     });
   return { gesture: Gesture.Race(dragGesture, tapGesture), isPressed };
 }

@@ -94,8 +94,11 @@ describe('widening while armed', () => {
     expect(app.adapters.alarmPlayer.isAlarmSounding).toBe(true);
   });
 
-  it('is not confirmed by the second half of a double tap', async () => {
-    await tapSlider('Radius', 420);
+  it.each([
+    ['clean', () => tapSlider('Radius', 420)],
+    ['sliding', () => dragSlider('Radius', [410, 420])],
+  ])('is not confirmed by the second half of a %s double tap', async (_kind, touchSlider) => {
+    await touchSlider();
 
     fireEvent(screen.getByRole('button', { name: 'Widen' }), 'pressIn', {
       nativeEvent: { pageX: 0, pageY: 0 },
