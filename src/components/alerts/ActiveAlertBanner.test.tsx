@@ -176,6 +176,16 @@ describe('a damaged anchor watch', () => {
     expect(screen.queryByText('Anchor watch is off')).toBeNull();
   });
 
+  it('stays in the banner when an anchor alarm above it is tapped', async () => {
+    const { app } = await renderApp('/');
+    await startDrift(app);
+    await runInAct(() => app.services.stores.anchorContext.setState({ damage: 'repaired' }));
+
+    await pressControl(/^Anchor dragging/);
+
+    expect(screen.getByRole('button', { name: /1 more$/ })).toBeOnTheScreen();
+  });
+
   it('leaves the banner when the watch is armed again', async () => {
     const { app } = await renderDamagedWatch();
 

@@ -20,6 +20,7 @@ function getAlertRoute({ source, id }: Alert): string {
   return {
     fault: '/faults',
     anchor: '/anchor',
+    anchorDamage: '/anchor',
     module: '/module',
     storage: '/saved-data',
     trip: `/trips/${id}`,
@@ -27,12 +28,13 @@ function getAlertRoute({ source, id }: Alert): string {
 }
 
 function openAlert(alert: Alert, { anchor, module, trips }: Services): void {
-  if (alert.source === 'anchor') anchor.dismissDamageNotice();
+  if (alert.source === 'anchorDamage') anchor.dismissDamageNotice();
   if (alert.source === 'module') module.dismissLossNotice();
   if (alert.source === 'trip') trips.dismissInterruptionNotice(alert.id);
+  const route = getAlertRoute(alert);
   // Anchor is a tab, and the tabs are the root of the stack.
-  if (alert.source === 'anchor' && router.canDismiss()) router.dismissAll();
-  router.navigate(getAlertRoute(alert));
+  if (route === '/anchor' && router.canDismiss()) router.dismissAll();
+  router.navigate(route);
 }
 
 interface AlertBannerProps {

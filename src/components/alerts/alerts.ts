@@ -21,7 +21,7 @@ import type { TripState } from '../../store/tripState';
 
 /** One line of the banner. Its fields are primitives, so a shallow comparison detects a change. */
 export interface Alert {
-  source: 'fault' | 'anchor' | 'module' | 'storage' | 'trip';
+  source: 'fault' | 'anchor' | 'anchorDamage' | 'module' | 'storage' | 'trip';
   /** The fault's or trip's id; for the other sources, the title. */
   id: string;
   severity: FaultSeverity;
@@ -63,7 +63,7 @@ export function getWatchDamageAlert({ damage }: AnchorContextState): Alert | nul
   const message = TEXT_BY_DAMAGE[damage];
   return {
     ...message,
-    source: 'anchor',
+    source: 'anchorDamage',
     id: message.title,
     severity: 'warning',
     isSounding: false,

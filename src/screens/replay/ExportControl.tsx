@@ -31,7 +31,7 @@ export function ExportControl({ trip }: { trip: Trip }): ReactElement {
       <Notice
         icon="alert"
         title="The export failed"
-        body={`Check the phone’s free storage. ${state.cause}`}
+        body={`Check the phone’s free storage. Details: ${state.cause}`}
         action={{ label: 'Try again', onPress: exportTrip }}
       />
     );

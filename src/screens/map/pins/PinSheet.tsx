@@ -86,8 +86,9 @@ export function PinSheet({
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet
-        // The library keeps its old position when its container changes size, so it is remounted.
-        key={`${isLandscape}:${topInset}`}
+        // The library keeps its old position when its container shrinks, so a rotation remounts it.
+        // So does a banner in landscape, where the sheet already fills the height.
+        key={isLandscape ? topInset : 'portrait'}
         // The library's default groups the whole sheet into one screen-reader element.
         accessible={false}
         topInset={topInset}
