@@ -6,7 +6,7 @@ import { useStrayTapFilter } from '../hooks/useStrayTapFilter';
 import { TOUCH_TARGET } from '../theme/metrics';
 
 export const THUMB_SIZE = 24;
-/** A touch that moves this far sideways is a drag; vertically, a scroll. Scroll views need no less. */
+/** In points. Moving this far horizontally starts a drag; vertically, it leaves the touch to a scroll view. */
 const MOVE_THRESHOLD = 8;
 /** The library's default of 500 ms would ignore a slow press. */
 const TAP_TIMEOUT_MS = 3000;
@@ -72,7 +72,7 @@ export function useSliderGesture(
     onDrag(getValueAt(x + dragStartRef.current.thumbOffsetX));
   }
 
-  /** A short drag counts as a tap too, because a wet finger slides. */
+  /** The end of a drag is filtered too, because a tap that moves past `MOVE_THRESHOLD` becomes a drag. */
   function acceptRelease({ absoluteX, absoluteY }: TouchPoint): boolean {
     registerTouch({ nativeEvent: { pageX: absoluteX, pageY: absoluteY } });
     return acceptTap();
