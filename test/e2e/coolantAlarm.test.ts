@@ -21,6 +21,18 @@ it('shows the banner and sounds the alarm at 98 °C', async () => {
   expect(await isAlarmSounding()).toBe(true);
 });
 
+it('keeps sounding when the 8 s sound file repeats', async () => {
+  const { page, isAlarmSounding } = await openOverheatingApp();
+
+  const samples: boolean[] = [];
+  for (let elapsedMs = 0; elapsedMs < 10_000; elapsedMs += 250) {
+    await page.waitForTimeout(250);
+    samples.push(await isAlarmSounding());
+  }
+
+  expect(samples).not.toContain(false);
+});
+
 it('stops the sound when the banner is tapped', async () => {
   const { page, isAlarmSounding } = await openOverheatingApp();
 
