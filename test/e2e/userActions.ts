@@ -1,8 +1,5 @@
 import type { Page } from 'playwright-core';
 
-/** Longer than the map's long-press threshold. */
-const LONG_PRESS_DURATION_MS = 800;
-
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
@@ -18,10 +15,14 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
-/** Presses left of the center, clear of the boat and the panels. */
+/** Presses left of the center, clear of the boat and the panels, until the pin sheet opens. */
 export async function longPressMap(page: Page): Promise<void> {
   const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
-  await page.mouse.click(width * 0.42, height * 0.62, { delay: LONG_PRESS_DURATION_MS });
+  await page.getByTestId('map').waitFor();
+  await page.mouse.move(width * 0.42, height * 0.62);
+  await page.mouse.down();
+  await page.getByText('New pin').waitFor();
+  await page.mouse.up();
 }
 
 export async function swipeLeft(page: Page, text: string): Promise<void> {

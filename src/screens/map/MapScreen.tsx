@@ -63,6 +63,7 @@ export function MapScreen(): ReactElement {
         <PinSheet
           key={editedPin.id}
           pin={editedPin}
+          screenHeight={screenSize.height}
           topInset={controlsTop}
           leftInset={sheetLeft}
           onHeightChange={setSheetHeight}

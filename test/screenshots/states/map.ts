@@ -110,6 +110,16 @@ export default [
     },
   },
   {
+    name: 'map-pin-alarm',
+    route,
+    prepare: async ({ page, evaluate, advanceTime }) => {
+      await longPressMap(page);
+      await typeText(page, 'Name', 'Reef');
+      await evaluate(({ simulator }) => simulator.setEngineValues({ coolantC: 98 }));
+      await advanceTime(500);
+    },
+  },
+  {
     name: 'map-alarm-and-notice',
     route,
     scenario: 'overheat',

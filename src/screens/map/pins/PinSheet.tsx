@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog } from '../../../components/Dialog';
 import type { Pin, PinFields } from '../../../domain/pins/pin';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
-import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { usePalette } from '../../../hooks/usePalette';
 import { useServices } from '../../../hooks/useServices';
 import { useStoreValue } from '../../../hooks/useStoreValue';
@@ -28,6 +27,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 interface PinSheetProps {
   /** A saved pin, or a draft from `createDraftPin`. */
   pin: Pin;
+  screenHeight: number;
   /** The sheet never rises above this, so the banner stays reachable. */
   topInset: number;
   leftInset: number;
@@ -37,6 +37,7 @@ interface PinSheetProps {
 
 export function PinSheet({
   pin,
+  screenHeight,
   topInset,
   leftInset,
   onHeightChange,
@@ -44,7 +45,6 @@ export function PinSheet({
 }: PinSheetProps): ReactElement {
   const services = useServices();
   const { secondaryTextColor } = usePalette();
-  const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const isSaved = useStoreValue('pins', ({ pins }) => pins.some(({ id }) => id === pin.id));
   const [fields, setFields] = useState<PinFields>({
@@ -86,12 +86,11 @@ export function PinSheet({
         style={StyleSheet.absoluteFill}
       />
       <BottomSheet
-        // The library keeps its old position when its container shrinks, so a rotation remounts it.
-        // So does a banner in landscape, where the sheet already fills the height.
-        key={isLandscape ? topInset : 'portrait'}
         // The library's default groups the whole sheet into one screen-reader element.
         accessible={false}
         topInset={topInset}
+        // After a resize the library ignores a move to position 0, so the sheet never fills its container.
+        maxDynamicContentSize={screenHeight - topInset - SPACING.xs}
         containerStyle={{ marginLeft: leftInset }}
         // The sheet has one height, so a drag cannot stretch it.
         overDragResistanceFactor={0}
@@ -103,6 +102,7 @@ export function PinSheet({
         handleIndicatorStyle={{ backgroundColor: secondaryTextColor }}
       >
         <BottomSheetScrollView
+          testID="pin-sheet-content"
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width, height) => onHeightChange(HANDLE_HEIGHT + height)}
           contentContainerStyle={[styles.content, contentPadding]}
