@@ -1,23 +1,38 @@
+import type { BrowserApp } from './openApp';
 import { setUpChromium } from './setUpChromium';
 import { longPressMap, pressButton, typeText } from './userActions';
 
 const chromium = setUpChromium();
 
-it('keeps a pin across a restart, until it is deleted', async () => {
-  const { page, restartApp } = await chromium.openApp({
-    scenario: 'noModule',
-    route: '/map',
-  });
-  const pin = page.getByLabel('Pin Reef');
-  await longPressMap(page);
-  await typeText(page, 'Name', 'Reef');
-  await pressButton(page, 'Save');
-  await restartApp();
+async function openAppWithPin(): Promise<BrowserApp> {
+  const app = await chromium.openApp({ scenario: 'noModule', route: '/map' });
+  await longPressMap(app.page);
+  await typeText(app.page, 'Name', 'Reef');
+  await pressButton(app.page, 'Save');
+  return app;
+}
 
-  await pin.click();
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete pin');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+function getPinNames(app: BrowserApp): Promise<string[]> {
+  return app.evaluate(({ services }) =>
+    services.stores.pins.getState().pins.map(({ name }) => name),
+  );
+}
 
-  expect(await pin.count()).toBe(0);
+it('keeps a pin across a restart', async () => {
+  const app = await openAppWithPin();
+
+  await app.restartApp();
+
+  expect(await getPinNames(app)).toEqual(['Reef']);
+});
+
+it('does not restore a deleted pin at a restart', async () => {
+  const app = await openAppWithPin();
+  await app.page.getByLabel('Pin Reef').click();
+  await pressButton(app.page, 'Delete');
+  await pressButton(app.page, 'Delete pin');
+
+  await app.restartApp();
+
+  expect(await getPinNames(app)).toEqual([]);
 });
