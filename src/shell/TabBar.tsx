@@ -10,7 +10,6 @@ import { usePalette } from '../hooks/usePalette';
 import { useStoreValue } from '../hooks/useStoreValue';
 import { useAnchorStatus } from '../screens/anchor/useAnchorStatus';
 import { RADIUS, TOUCH_TARGET } from '../theme/metrics';
-import { PALETTES } from '../theme/palettes';
 import { FONT_FAMILY } from '../theme/typography';
 
 export const TABS: { routeName: string; label: string; icon: IconName }[] = [
@@ -27,10 +26,9 @@ const RAIL_WIDTH = 76;
 
 /** A bar along the bottom, or a rail on the left in landscape. A dot marks a running activity. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { borderColor, criticalColor, panelColor, successColor } = usePalette();
+  const { borderColor, criticalColor, panelColor, successColor, warningDotColor } = usePalette();
   const isRecording = useStoreValue('trips', ({ recording }) => recording !== null);
-  // The light theme's warning color is brown, which at this size looks like the alarm's red.
-  const uncertain = { label: 'armed, uncertain', color: PALETTES.dark.warningColor };
+  const uncertain = { label: 'armed, uncertain', color: warningDotColor };
   const alarm = { label: 'alarm', color: criticalColor };
   const anchorActivity = {
     notSet: null,

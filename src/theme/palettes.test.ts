@@ -3,6 +3,7 @@ import { rgb } from 'd3-color';
 import { getTintColor, getToneColor, PALETTES } from './palettes';
 
 const MINIMUM_CONTRAST = 4.5;
+const MINIMUM_GRAPHIC_CONTRAST = 3;
 const TEXT_TONES = ['primary', 'secondary', 'accent', 'success', 'warning', 'critical'] as const;
 
 /** Relative luminance as WCAG 2 defines it. */
@@ -34,6 +35,12 @@ describe.each(Object.values(PALETTES))('the $scheme palette', (palette) => {
 
       expect(contrast).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
     });
+  });
+
+  it('keeps the warning dot visible on a panel', () => {
+    const contrast = getContrast(palette.warningDotColor, palette.panelColor);
+
+    expect(contrast).toBeGreaterThanOrEqual(MINIMUM_GRAPHIC_CONTRAST);
   });
 
   it.each([

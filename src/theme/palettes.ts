@@ -12,6 +12,8 @@ export interface Palette {
   onAccentTextColor: string;
   successColor: string;
   warningColor: string;
+  /** Amber in both themes: on a dot, the light theme's brown `warningColor` looks like the alarm's red. */
+  warningDotColor: string;
   criticalColor: string;
   criticalFillColor: string;
   onCriticalFillTextColor: string;
@@ -32,6 +34,7 @@ export const PALETTES: Record<Palette['scheme'], Palette> = {
     onAccentTextColor: '#020617',
     successColor: '#34D399',
     warningColor: '#FBBF24',
+    warningDotColor: '#FBBF24',
     criticalColor: '#F87171',
     criticalFillColor: '#DC2626',
     onCriticalFillTextColor: '#FFFFFF',
@@ -49,6 +52,7 @@ export const PALETTES: Record<Palette['scheme'], Palette> = {
     onAccentTextColor: '#FFFFFF',
     successColor: '#065F46',
     warningColor: '#92400E',
+    warningDotColor: '#C28403',
     criticalColor: '#B91C1C',
     criticalFillColor: '#DC2626',
     onCriticalFillTextColor: '#FFFFFF',
