@@ -53,7 +53,7 @@ function AlertRow({ alert, otherCount, style }: AlertBannerProps): ReactElement 
   const textTone = alert.isSounding ? 'onCriticalFill' : 'primary';
   const isAcknowledgeable = alert.isSounding && alert.source === 'fault';
   const leadsElsewhere = usePathname() !== getAlertRoute(alert);
-  const otherText = otherCount > 0 ? `. ${otherCount} more` : '';
+  const otherText = otherCount > 0 ? ` (${otherCount} more)` : '';
   return (
     <Touchable
       aria-label={`${alert.title}. ${alert.body}${otherText}`}

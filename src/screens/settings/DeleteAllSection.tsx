@@ -17,9 +17,9 @@ function StoppedActivities(): ReactElement | null {
     useStoreValue('module', (state) => state.monitoringStatus !== 'idle') && 'engine alarms',
   ].filter(Boolean);
   if (activities.length === 0) return null;
-  const listText = [activities.slice(0, -1).join(', '), activities.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+  const lastActivity = activities.pop();
+  const listText =
+    activities.length > 0 ? `${activities.join(', ')} and ${lastActivity}` : lastActivity;
   return (
     <AppText variant="control" tone="warning">
       This also stops {listText}.

@@ -5,6 +5,7 @@ import {
   pressControl,
   renderApp,
   renderAppWithPermissions,
+  renderConnectedApp,
   runInAct,
 } from '../../../test/renderApp';
 import { dragSlider } from '../../../test/sliderActions';
@@ -109,6 +110,18 @@ describe('Delete all data', () => {
 
     expect(
       screen.getByText('This also stops the anchor watch and the trip recording.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('separates three running activities with a comma and "and"', async () => {
+    const app = await renderConnectedApp(ROUTE);
+    await runInAct(() => armAtOrigin(app));
+    await runInAct(() => app.services.recording.startTrip());
+
+    await pressControl('Delete all data');
+
+    expect(
+      screen.getByText('This also stops the anchor watch, the trip recording and engine alarms.'),
     ).toBeOnTheScreen();
   });
 
