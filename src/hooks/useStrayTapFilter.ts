@@ -1,7 +1,7 @@
 import { createContext, type RefObject, use, useId, useRef } from 'react';
 
 /** Less than it takes to read a new control and decide to press it. */
-const DOUBLE_TAP_INTERVAL_MS = 750;
+export const DOUBLE_TAP_INTERVAL_MS = 750;
 const DOUBLE_TAP_DISTANCE = 24;
 
 export interface Tap {

@@ -6,7 +6,6 @@ const chromium = setUpChromium();
 async function openDriftingApp() {
   const app = await chromium.openApp({ scenario: 'noModule', route: '/anchor' });
   await pressButton(app.page, 'Set anchor here');
-  // Arm replaces that button, so without a press in between it would be ignored as a double tap.
   await pressButton(app.page, 'Increase radius');
   await pressButton(app.page, 'Arm');
   await app.page.getByText('Holding').waitFor();

@@ -1,7 +1,15 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
+
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useStrayTapFilter';
+
+/** Waits first, or the app may ignore the press as a double tap. `advanceTime` does not count for that. */
+async function pressControl(control: Locator): Promise<void> {
+  await control.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await control.click();
+}
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+  await pressControl(page.getByRole('button', { name, exact: true }));
 }
 
 /** The click waits until a sheet has stopped moving; focusing earlier makes the browser scroll it. */
@@ -12,7 +20,7 @@ export async function typeText(page: Page, label: string, text: string): Promise
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+  await pressControl(page.getByRole('tab', { name }));
 }
 
 /** Presses left of the center, clear of the boat and the panels, until the pin sheet opens. */
