@@ -12,27 +12,34 @@ async function openAppWithPin(): Promise<BrowserApp> {
   return app;
 }
 
-function getPinNames(app: BrowserApp): Promise<string[]> {
-  return app.evaluate(({ services }) =>
-    services.stores.pins.getState().pins.map(({ name }) => name),
-  );
+async function deletePin({ page }: BrowserApp): Promise<void> {
+  await page.getByLabel('Pin Reef').click();
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete pin');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-it('keeps a pin across a restart', async () => {
+it('shows a pin on the map after a restart', async () => {
   const app = await openAppWithPin();
 
   await app.restartApp();
 
-  expect(await getPinNames(app)).toEqual(['Reef']);
+  expect(await app.page.getByLabel('Pin Reef').textContent()).toContain('Reef');
+});
+
+it('removes a deleted pin from the map', async () => {
+  const app = await openAppWithPin();
+
+  await deletePin(app);
+
+  expect(await app.page.getByLabel('Pin Reef').count()).toBe(0);
 });
 
 it('does not restore a deleted pin at a restart', async () => {
   const app = await openAppWithPin();
-  await app.page.getByLabel('Pin Reef').click();
-  await pressButton(app.page, 'Delete');
-  await pressButton(app.page, 'Delete pin');
+  await deletePin(app);
 
   await app.restartApp();
 
-  expect(await getPinNames(app)).toEqual([]);
+  expect(await app.evaluate(({ services }) => services.stores.pins.getState().pins)).toEqual([]);
 });

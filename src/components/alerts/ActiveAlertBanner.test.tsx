@@ -191,6 +191,7 @@ describe('a damaged anchor watch', () => {
 
     await pressControl(/^Anchor dragging/);
 
+    expect(screen.getByRole('button', { name: /\(1 more\)$/ })).toBeOnTheScreen();
     expect(app.services.stores.anchorContext.getState().damage).toBe('repaired');
   });
 
