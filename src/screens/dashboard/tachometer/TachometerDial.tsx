@@ -12,7 +12,7 @@ import type { TachometerProps } from './TachometerProps';
 /** Keeps the arc clear of the tile's corner labels. */
 const MAXIMUM_WIDTH_RATIO = 0.9;
 
-/** In a tile that is lower than this, the number inside the dial would be too small to read. */
+/** In a tile that is shorter than this, the number inside the dial would be too small to read. */
 const MINIMUM_INSET_READOUT_HEIGHT = 135;
 const SIDE_READOUT_WIDTH = 124;
 /** The width of the tile's label, which the dial stays clear of. */
@@ -61,9 +61,9 @@ function DialWithInsetReadout({
 }
 
 export function hasSideReadout({ width, height }: Size, caption: string | null): boolean {
-  const isLowAndWide =
+  const isShortAndWide =
     height < MINIMUM_INSET_READOUT_HEIGHT && width > 2 * MINIMUM_INSET_READOUT_HEIGHT;
-  return isLowAndWide && caption === null;
+  return isShortAndWide && caption === null;
 }
 
 export function TachometerDial(props: TachometerProps): ReactElement {
